@@ -1,0 +1,52 @@
+const moduleNameMapper = {
+  '^@src/(.*)$': '<rootDir>/src/$1',
+  '^@domain/(.*)$': '<rootDir>/functions/domain/$1',
+};
+
+// These packages publish untranspiled JSX, Flow or ES modules.
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@shopify',
+  '@bugsnag',
+  'standard-navigation',
+  'firebase',
+  '@firebase',
+];
+
+function createNodeProject(displayName, testDirectories) {
+  return {
+    displayName,
+    testEnvironment: 'node',
+    testMatch: testDirectories.map((directory) => `<rootDir>/${directory}/**/*.test.js`),
+    moduleNameMapper,
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.js'],
+    moduleNameMapper,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/screens/setup.js'],
+  };
+}
+
+export default {
+  // The first test of a file also pays for transforming the app or starting a function.
+  testTimeout: 120000,
+  projects: [
+    createNodeProject('domain', ['functions/domain']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+    createNodeProject('emulator', ['tests/rules', 'tests/functions', 'tests/upload']),
+    createNodeProject('acceptance', ['tests/acceptance']),
+  ],
+};

@@ -1,0 +1,1 @@
+require('expo-router/testing-library');

@@ -26,6 +26,15 @@ function createNodeProject(displayName, testDirectories) {
   };
 }
 
+function createEmulatorProject(displayName, testDirectories) {
+  return {
+    ...createNodeProject(displayName, testDirectories),
+    globalSetup: '<rootDir>/tests/support/emulator/globalSetup.js',
+    globalTeardown: '<rootDir>/tests/support/emulator/globalTeardown.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/emulator/setup.js'],
+  };
+}
+
 function createPhoneProject(platform) {
   return {
     displayName: platform,
@@ -46,7 +55,7 @@ export default {
     createNodeProject('domain', ['functions/domain']),
     createPhoneProject('ios'),
     createPhoneProject('android'),
-    createNodeProject('emulator', ['tests/rules', 'tests/functions', 'tests/upload']),
-    createNodeProject('acceptance', ['tests/acceptance']),
+    createEmulatorProject('emulator', ['tests/rules', 'tests/functions', 'tests/upload']),
+    createEmulatorProject('acceptance', ['tests/acceptance']),
   ],
 };

@@ -1,0 +1,3 @@
+export function addDerivedDocuments(documents) {
+  return documents;
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+
+import { createUploadQueue } from '@src/data/uploadQueue/createUploadQueue';
+import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
+
+/** The part of AsyncStorage that the upload queue uses. */
+export function createMemoryStorage() {
+  const valuesByKey = new Map();
+  return {
+    getItem: async (key) => valuesByKey.get(key) ?? null,
+    setItem: async (key, value) => void valuesByKey.set(key, value),
+  };
+}
+
+/**
+ * The app's upload queue for the account that the client `firebase` is signed in as. A second queue
+ * on the same `storage` is that phone after a restart.
+ */
+export function createNodeUploadQueue(
+  firebase,
+  { storage = createMemoryStorage(), timeoutMs, clock } = {},
+) {
+  return createUploadQueue({
+    uid: firebase.auth.currentUser.uid,
+    storage,
+    uploadOperation: (operation) => uploadOperation(firebase, operation, { timeoutMs }),
+    createId: randomUUID,
+    onError: console.error,
+    clock,
+  });
+}

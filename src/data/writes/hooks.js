@@ -1,0 +1,62 @@
+import { doc, serverTimestamp } from 'firebase/firestore';
+
+import { runWriteTransaction } from './runWriteTransaction';
+
+const VALUE_FIELDS = ['distanceMilliFt', 'fullPull', 'disqualified', 'dqReason', 'voided'];
+
+/** The fields of a hook that a scorekeeper enters. */
+export function pickHookValues(hook) {
+  return Object.fromEntries(VALUE_FIELDS.map((field) => [field, hook[field]]));
+}
+
+function hasSameValues(hook, values) {
+  return VALUE_FIELDS.every((field) => hook[field] === values[field]);
+}
+
+function setHookAndRevision(transaction, firestore, operation) {
+  const { operationId, uid, eventId, classId, baseRevision, payload } = operation;
+  const { hookId, entryId, attempt, values } = payload;
+  const fields = {
+    entryId,
+    attempt,
+    eventId,
+    classId,
+    ...values,
+    revision: baseRevision + 1,
+    recordedBy: uid,
+    recordedAt: serverTimestamp(),
+  };
+  transaction.set(doc(firestore, 'hooks', hookId), { ...fields, operationId, ownerUid: uid });
+  transaction.set(doc(firestore, 'hookRevisions', operationId), { ...fields, hookId });
+}
+
+/**
+ * Applies a 'saveHook' operation at most once, in one read and one commit. Resolves with
+ * `{ outcome }`: 'applied' (now or earlier), 'notOwner', 'recordNotFound', or 'conflict' together
+ * with `serverHook`.
+ */
+export function writeHook(firebase, operation, options) {
+  const { firestore } = firebase;
+  const { operationId, uid, baseRevision, payload } = operation;
+
+  async function updateHook(transaction) {
+    const storedHook = (await transaction.get(doc(firestore, 'hooks', payload.hookId))).data();
+
+    if ((storedHook?.revision ?? 0) === baseRevision) {
+      if (storedHook && storedHook.ownerUid !== uid) return { outcome: 'notOwner' };
+      setHookAndRevision(transaction, firestore, operation);
+      return { outcome: 'applied' };
+    }
+    if (!storedHook) return { outcome: 'recordNotFound' };
+    // Equal values, from a lost acknowledgement or a second scorekeeper, leave nothing to decide.
+    if (hasSameValues(storedHook, payload.values)) return { outcome: 'applied' };
+    const ownRevision = await transaction.get(doc(firestore, 'hookRevisions', operationId));
+    if (ownRevision.exists()) return { outcome: 'applied' };
+
+    const { revision, recordedBy } = storedHook;
+    const serverHook = { ...pickHookValues(storedHook), revision, recordedBy };
+    return { outcome: 'conflict', serverHook };
+  }
+
+  return runWriteTransaction(firebase, updateHook, options);
+}

@@ -56,6 +56,10 @@ const MESSAGE_BY_CODE = {
   'functions/unauthenticated': SIGN_IN_AGAIN,
   'functions/unavailable': NO_CONNECTION,
 
+  'upload-queue/not-stored': 'This phone couldn’t store that. Free up some space and try again.',
+  'upload-queue/unreadable':
+    'This phone’s saved uploads can’t be opened. Restart or update the app, or score on another phone.',
+
   aborted: SERVER_BUSY,
   'deadline-exceeded': NO_CONNECTION,
   'failed-precondition': 'Someone else just changed this record. Try again.',
@@ -68,11 +72,11 @@ const MESSAGE_BY_CODE = {
 };
 
 /**
- * The SDK gives a failed fetch and a crashed function the same code. A failed fetch has no
- * response, so its message is the lowercase code, where a function's response says "INTERNAL".
+ * The SDK gives a failed fetch and a crashed function the same code. It ends the message with the
+ * HTTP status, which is 0 when there was no response.
  */
 function isFailedCallableFetch(error) {
-  return error?.code === 'functions/internal' && /^internal\b/.test(error.message);
+  return error?.code === 'functions/internal' && error.message.endsWith('[0]');
 }
 
 /** The text to show for an error from a callable, Firestore or Auth. */

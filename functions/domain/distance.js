@@ -8,7 +8,7 @@ function refuseDistance(error) {
   return { distanceMilliFt: null, error };
 }
 
-// Digits are read as integers, because 0.29 * 1000 is not 290 in floating point.
+// Digits are read as integers, because 1.005 * 1000 is not 1005 in floating point.
 function readDistance(text, decimalCount) {
   const trimmedText = (text ?? '').trim();
   if (trimmedText === '') return refuseDistance('empty');

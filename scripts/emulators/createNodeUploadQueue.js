@@ -3,14 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createUploadQueue } from '@src/data/uploadQueue/createUploadQueue';
 import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
 
-/** The part of AsyncStorage that the upload queue uses. */
-export function createMemoryStorage() {
-  const valuesByKey = new Map();
-  return {
-    getItem: async (key) => valuesByKey.get(key) ?? null,
-    setItem: async (key, value) => void valuesByKey.set(key, value),
-  };
-}
+import { createMemoryStorage } from '../../tests/support/createMemoryStorage.js';
 
 /**
  * The app's upload queue for the account that the client `firebase` is signed in as. A second queue
@@ -22,6 +15,7 @@ export function createNodeUploadQueue(
 ) {
   return createUploadQueue({
     uid: firebase.auth.currentUser.uid,
+    email: firebase.auth.currentUser.email,
     storage,
     uploadOperation: (operation) => uploadOperation(firebase, operation, { timeoutMs }),
     createId: randomUUID,

@@ -80,7 +80,9 @@ export function SessionProvider({ children }) {
 
   return (
     <SessionContext value={session}>
-      <UploadQueueProvider uid={uid}>{children}</UploadQueueProvider>
+      <UploadQueueProvider uid={uid} email={email}>
+        {children}
+      </UploadQueueProvider>
     </SessionContext>
   );
 }

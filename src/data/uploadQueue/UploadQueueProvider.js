@@ -20,7 +20,7 @@ function getQueryKey(uid) {
  * Runs the upload queue of the account `uid`, or none if that is null. It sits above the navigator,
  * so the queue drains whichever screen is in view.
  */
-export function UploadQueueProvider({ uid, children }) {
+export function UploadQueueProvider({ uid, email, children }) {
   const { firebase, crashReporter } = useServices();
   const queryClient = useQueryClient();
   const queue = useMemo(
@@ -28,12 +28,13 @@ export function UploadQueueProvider({ uid, children }) {
       uid &&
       createUploadQueue({
         uid,
+        email,
         storage: AsyncStorage,
         uploadOperation: (operation) => uploadOperation(firebase, operation),
         createId: randomUUID,
         onError: (error) => crashReporter.notify(error),
       }),
-    [uid, firebase, crashReporter],
+    [uid, email, firebase, crashReporter],
   );
 
   useEffect(() => {

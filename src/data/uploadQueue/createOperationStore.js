@@ -1,12 +1,10 @@
-import { readOperations, writeOperations } from './queueStorage';
-
 export const LOADING_STATE = { loadStatus: 'loading', operations: [] };
 
 /**
- * One account's operations, in memory and in `storage`. Reads and writes run one at a time, and
+ * One account's operations, in memory and in storage. Reads and writes run one at a time, and
  * nothing is written before a successful read, so an unreadable queue is never overwritten.
  */
-export function createOperationStore({ uid, storage }) {
+export function createOperationStore({ readOperations, writeOperations }) {
   const listeners = new Set();
   let state = LOADING_STATE;
   let lastTask = Promise.resolve();
@@ -24,7 +22,7 @@ export function createOperationStore({ uid, storage }) {
   async function loadOnce() {
     if (state.loadStatus === 'ready') return;
     try {
-      setState('ready', await readOperations(storage, uid));
+      setState('ready', await readOperations());
     } catch (error) {
       setState('unreadable', []);
       throw error;
@@ -46,7 +44,7 @@ export function createOperationStore({ uid, storage }) {
       runExclusively(async () => {
         await loadOnce();
         const operations = getNextOperations(state.operations);
-        await writeOperations(storage, uid, operations);
+        await writeOperations(operations);
         setState('ready', operations);
       }),
 
@@ -55,7 +53,7 @@ export function createOperationStore({ uid, storage }) {
       runExclusively(async () => {
         await loadOnce();
         setState('ready', getNextOperations(state.operations));
-        await writeOperations(storage, uid, state.operations);
+        await writeOperations(state.operations);
       }),
   };
 }

@@ -8,6 +8,7 @@ import {
   retryOperations,
   updateOperation,
 } from './operationList';
+import { createQueueStorage } from './queueStorage';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15000;
@@ -27,13 +28,14 @@ const systemClock = {
  */
 export function createUploadQueue({
   uid,
+  email,
   storage,
   uploadOperation,
   createId,
   onError,
   clock = systemClock,
 }) {
-  const store = createOperationStore({ uid, storage });
+  const store = createOperationStore(createQueueStorage({ storage, uid, email }));
   let isRunning = false;
   let activeDrain = null;
   let isPassRequested = false;

@@ -4,10 +4,6 @@
  */
 const STORED_VERSION = 1;
 
-function getStorageKey(uid) {
-  return `uploadQueue:${uid}`;
-}
-
 function createStorageError(code, message, cause) {
   return Object.assign(new Error(message, { cause }), { code });
 }
@@ -15,36 +11,46 @@ function createStorageError(code, message, cause) {
 function parseOperations(text) {
   const { version, operations } = JSON.parse(text);
   if (version !== STORED_VERSION || !Array.isArray(operations)) {
-    throw new Error(
-      `Expected version=${STORED_VERSION} and an operations array, got version=${version}.`,
-    );
+    throw new Error(`Expected operations of version=${STORED_VERSION}, got version=${version}.`);
   }
   return operations;
 }
 
-/** Rejects with code 'upload-queue/unreadable'. The caller must not write after that. */
-export async function readOperations(storage, uid) {
-  try {
-    const text = await storage.getItem(getStorageKey(uid));
-    return text === null ? [] : parseOperations(text);
-  } catch (error) {
-    throw createStorageError(
-      'upload-queue/unreadable',
-      'Cannot read the stored upload queue.',
-      error,
-    );
-  }
-}
+/**
+ * Reads and writes one account's operations. A colleague who is removed and added again gets a new
+ * `uid`, so a second key leads from their `email` to the queue that they left on this phone.
+ */
+export function createQueueStorage({ storage, uid, email }) {
+  const aliasKey = `uploadQueueAlias:${email}`;
+  const ownKey = `uploadQueue:${uid}`;
+  let queueKey = null;
 
-/** Rejects with code 'upload-queue/not-stored'. */
-export async function writeOperations(storage, uid, operations) {
-  try {
-    await storage.setItem(
-      getStorageKey(uid),
-      JSON.stringify({ version: STORED_VERSION, operations }),
-    );
-  } catch (error) {
-    const message = `Cannot store the upload queue of operationCount=${operations.length}.`;
-    throw createStorageError('upload-queue/not-stored', message, error);
-  }
+  return {
+    /** Rejects with code 'upload-queue/unreadable'. The caller must not write after that. */
+    async readOperations() {
+      try {
+        queueKey = await storage.getItem(aliasKey);
+        const text = await storage.getItem(queueKey ?? ownKey);
+        return text === null
+          ? []
+          : parseOperations(text).map((operation) => ({ ...operation, uid }));
+      } catch (error) {
+        throw createStorageError('upload-queue/unreadable', 'Cannot read the upload queue.', error);
+      }
+    },
+
+    /** Rejects with code 'upload-queue/not-stored'. */
+    async writeOperations(operations) {
+      try {
+        if (queueKey === null) {
+          await storage.setItem(aliasKey, ownKey);
+          queueKey = ownKey;
+        }
+        await storage.setItem(queueKey, JSON.stringify({ version: STORED_VERSION, operations }));
+      } catch (error) {
+        const message = `Cannot store the upload queue of operationCount=${operations.length}.`;
+        throw createStorageError('upload-queue/not-stored', message, error);
+      }
+    },
+  };
 }

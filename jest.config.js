@@ -26,14 +26,22 @@ function createNodeProject(displayName, testDirectories) {
   };
 }
 
-function createEmulatorProject(displayName, testDirectories) {
-  return {
-    ...createNodeProject(displayName, testDirectories),
-    globalSetup: '<rootDir>/tests/support/emulator/globalSetup.js',
-    globalTeardown: '<rootDir>/tests/support/emulator/globalTeardown.js',
-    setupFilesAfterEnv: ['<rootDir>/tests/support/emulator/setup.js'],
-  };
-}
+const emulatorProject = {
+  ...createNodeProject('emulator', ['tests/rules', 'tests/functions', 'tests/upload']),
+  globalSetup: '<rootDir>/tests/support/emulator/globalSetup.js',
+  globalTeardown: '<rootDir>/tests/support/emulator/globalTeardown.js',
+  setupFilesAfterEnv: ['<rootDir>/tests/support/emulator/setup.js'],
+};
+
+const acceptanceProject = {
+  ...createNodeProject('acceptance', ['tests/acceptance']),
+  globalSetup: '<rootDir>/tests/support/browser/globalSetup.js',
+  globalTeardown: '<rootDir>/tests/support/browser/globalTeardown.js',
+  setupFilesAfterEnv: [
+    ...emulatorProject.setupFilesAfterEnv,
+    '<rootDir>/tests/support/browser/setup.js',
+  ],
+};
 
 function createPhoneProject(platform) {
   return {
@@ -55,7 +63,7 @@ export default {
     createNodeProject('domain', ['functions/domain']),
     createPhoneProject('ios'),
     createPhoneProject('android'),
-    createEmulatorProject('emulator', ['tests/rules', 'tests/functions', 'tests/upload']),
-    createEmulatorProject('acceptance', ['tests/acceptance']),
+    emulatorProject,
+    acceptanceProject,
   ],
 };

@@ -3,7 +3,7 @@
 /** The `demo-` prefix makes the Firebase CLI refuse to reach any real project. */
 export const PROJECT_ID = 'demo-drawbar';
 
-/** Ten consecutive ports, so suites whose offsets differ by 10 or more never collide. */
+/** Consecutive ports, so suites whose offsets differ by 10 or more never collide. */
 export function getEmulatorPorts(portOffset) {
   return {
     auth: 9000 + portOffset,
@@ -14,6 +14,6 @@ export function getEmulatorPorts(portOffset) {
     websocket: 9005 + portOffset,
     eventarc: 9006 + portOffset,
     tasks: 9007 + portOffset,
-    logos: 9008 + portOffset,
+    preview: 9008 + portOffset,
   };
 }

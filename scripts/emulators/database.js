@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 
 import { Timestamp } from 'firebase-admin/firestore';
 
@@ -46,6 +46,12 @@ async function isBulkDelete() {
   return snapshots.reduce((sum, snapshot) => sum + snapshot.data().count, 0) > MAX_TRIGGER_COUNT;
 }
 
+/** Replaces the emulator's security rules with `content`, by default those of firestore.rules. */
+export async function loadRules(content = readFileSync('firestore.rules', 'utf8')) {
+  const rules = { files: [{ content }] };
+  await sendRequest('firestore', 'PUT', `${PROJECT_PATH}:securityRules`, { rules });
+}
+
 async function deleteAllDocuments() {
   if (!areTriggersDisabled()) {
     await sendRequest('firestore', 'DELETE', `${PROJECT_PATH}/databases/(default)/documents`);
@@ -54,8 +60,7 @@ async function deleteAllDocuments() {
   // A reset also drops the registrations of disabled triggers, which would otherwise accumulate and
   // receive an event for every write. It drops rules that were edited since start-up too.
   await sendRequest('firestore', 'POST', '/reset');
-  const rules = { files: [{ content: await readFile('firestore.rules', 'utf8') }] };
-  await sendRequest('firestore', 'PUT', `${PROJECT_PATH}:securityRules`, { rules });
+  await loadRules();
 }
 
 async function commitDocuments(documents) {

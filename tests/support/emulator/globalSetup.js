@@ -1,5 +1,5 @@
 import { ensureSuite } from '../../../scripts/emulators/suite.js';
 
 export default async function setUpEmulators() {
-  globalThis.emulatorSuite = await ensureSuite();
+  globalThis.emulatorSuite ??= await ensureSuite();
 }

@@ -1,0 +1,98 @@
+// Invented drivers, as [driver, vehicle, hometown], strongest first within each class.
+export const CLASSES = [
+  {
+    name: 'Super Farm',
+    weightLimitLb: 9300,
+    vehicleType: 'tractor',
+    roster: [
+      ['June Okafor', 'Loose Change', 'Westby, WI'],
+      ["Sean O'Brien", 'Irish Temper', 'Caledonia, MN'],
+      ['Hank Yoder', 'Barn Burner', 'Cashton, WI'],
+      ['Carla Jepsen', 'Cash Crop', 'Waukon, IA'],
+      ['Gus Thorsen', 'Norse Force', 'Spring Grove, MN'],
+      ['Pete Zielinski', 'Overtime', 'Arcadia, WI'],
+      ['Abby Kessler', 'Farm Girl', 'Elroy, WI'],
+      ['Tom Vang', 'Smoke Signal', 'Holmen, WI'],
+      ['Russ Eberhardt', 'Old Habits', 'Plain, WI'],
+    ],
+  },
+  {
+    name: 'Pro Stock',
+    weightLimitLb: 10000,
+    vehicleType: 'tractor',
+    roster: [
+      ['Marcy Voss', 'Red Menace', 'Viroqua, WI'],
+      ['Dale Kuehl', 'Green Streak', 'Sparta, WI'],
+      ['Ike de Boer', 'Dutch Courage', 'Waupun, WI'],
+      ['Luis Muñoz', 'Second Mortgage', 'Arcadia, WI'],
+      ['Cole Hartwig', 'Hay Fever', 'Decorah, IA'],
+      ['Wade Brandt', 'Night Shift', 'Winona, MN'],
+      ['Tess Amundsen', 'Wild Oats', 'Rushford, MN'],
+      ['June Okafor', 'Spare Change', 'Westby, WI'],
+      ['Boyd Halvorson', 'Iron Will', 'Blair, WI'],
+      ['Renée Gauthier', 'French Toast', 'Prairie du Chien, WI'],
+      ['Clint Stoltz', 'Bad Decision', 'Hillsboro, WI'],
+      ['Vern Pagel', 'Last Call', 'Mauston, WI'],
+    ],
+  },
+  {
+    name: 'Mod 4x4',
+    weightLimitLb: 6350,
+    vehicleType: 'truck',
+    roster: [
+      ['Ray Lindqvist', 'Swede Revenge', 'Lanesboro, MN'],
+      ['Dana Whitlock', 'High Maintenance', 'Baraboo, WI'],
+      ['Marco Ruiz', 'El Toro', 'Postville, IA'],
+      ['Jess McAllister', 'Gravel Rash', 'Reedsburg, WI'],
+      ['Kurt Novak', 'Bounced Czech', 'Hillsboro, WI'],
+      ['Shelby Dorn', 'Mud Money', 'Tomah, WI'],
+      ['Andre Coleman', 'Short Fuse', 'La Crosse, WI'],
+      ['Bill Tranberg', 'Plan B', 'Ettrick, WI'],
+    ],
+  },
+  {
+    name: 'Super Stock',
+    weightLimitLb: 8000,
+    vehicleType: 'tractor',
+    roster: [
+      ['Nora Pike', 'Pike’s Peak', 'Cresco, IA'],
+      ['Eli Van Dyke', 'Triple Threat', 'Randolph, WI'],
+      ['Glen Sorensen', 'Black Cloud', 'Harmony, MN'],
+      ['Paige Ulrich', 'Boost Addict', 'Platteville, WI'],
+      ['Otto Reinke', 'Stubborn German', 'Wonewoc, WI'],
+      ['Miles Ferris', 'Big Wheel', 'Lancaster, WI'],
+      ['Kay Lundeen', 'Silver Lining', 'Chatfield, MN'],
+    ],
+  },
+  {
+    name: 'Pro Diesel 4x4',
+    weightLimitLb: 7800,
+    vehicleType: 'truck',
+    roster: [
+      ['Travis Quade', 'Coal Train', 'Richland Center, WI'],
+      ['Bree Iverson', 'Cold Start', 'Houston, MN'],
+      ['Noah Schrock', 'Day Job', 'Wilton, WI'],
+      ['Zach Dombrowski', 'Tow Bill', 'Independence, WI'],
+      ['Lena Fuchs', 'Sly Fox', 'Elkader, IA'],
+      ['Jorge Peña', 'Heavy Duty', 'Norwalk, WI'],
+      ['Will Ashby', 'No Warranty', 'Boscobel, WI'],
+    ],
+  },
+  {
+    name: 'Light Limited',
+    weightLimitLb: 6000,
+    vehicleType: 'tractor',
+    roster: [
+      ['Emmett Rudd', 'Featherweight', 'Mabel, MN'],
+      ['Sadie Voss', 'Little Menace', 'Viroqua, WI'],
+      ['Lyle Gunderson', 'Retirement Plan', 'Coon Valley, WI'],
+      ['Priya Nair', 'Torque Wrench', 'Rochester, MN'],
+      ['Chet Baumann', 'Corn Fed', 'Monona, IA'],
+      ['Ivy Tollefson', 'Poison Ivy', 'Galesville, WI'],
+      ['Walt Jandt', 'Slow Pay', 'Bangor, WI'],
+    ],
+  },
+];
+
+/** Pulled in the previous season only, and is no longer active. */
+export const RETIRED_DRIVER = 'Russ Eberhardt';

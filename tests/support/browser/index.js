@@ -1,0 +1,4 @@
+export * from './actions.js';
+export * from './app.js';
+export * from './preview.js';
+export * from './proxy.js';

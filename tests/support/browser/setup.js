@@ -1,0 +1,4 @@
+import { closeBrowser, closePages } from './app.js';
+
+afterEach(closePages);
+afterAll(closeBrowser);

@@ -27,7 +27,11 @@ export default defineConfig([
   globalIgnores(['build', '**/dist', '**/.expo', 'android', 'ios']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: 'jsconfig.json' } } },
+    settings: {
+      'import/resolver': { typescript: { project: 'jsconfig.json' } },
+      // Its type declarations omit getReactNativePersistence, which the React Native build exports.
+      'import/ignore': ['firebase/auth'],
+    },
     rules: {
       eqeqeq: 'error',
       'import/named': 'error',
@@ -55,6 +59,20 @@ export default defineConfig([
     files: APP_FILES,
     ignores: ['src/data/**', 'src/services/**', ...TEST_FILES],
     rules: { 'no-restricted-imports': ['error', { patterns: ['firebase/*'] }] },
+  },
+  {
+    files: APP_FILES,
+    ignores: ['src/theme/**', ...TEST_FILES],
+    rules: {
+      // no-color-literals sees only StyleSheet.create, and not createThemedStyles or props.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Use a theme color.',
+        },
+      ],
+    },
   },
   {
     files: ['functions/domain/**'],

@@ -1,0 +1,9 @@
+import { compareByName, compareBySort } from './comparators';
+import { useLiveQuery } from './live/useLiveQuery';
+
+const compareClasses = (a, b) => compareBySort(a, b) || compareByName(a, b);
+
+export function useSeasonClasses(seasonId, options) {
+  const source = seasonId && { path: 'classes', filters: { seasonId } };
+  return useLiveQuery(source, { ...options, compare: compareClasses });
+}

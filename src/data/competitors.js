@@ -1,0 +1,11 @@
+import { encodeId } from './live/source';
+import { useLiveQuery } from './live/useLiveQuery';
+
+/** All competitors, inactive ones included, in no particular order. */
+export function useCompetitors(options) {
+  return useLiveQuery({ path: 'competitors' }, options);
+}
+
+export function useCompetitor(competitorId) {
+  return useLiveQuery(competitorId && { path: `competitors/${encodeId(competitorId)}` });
+}

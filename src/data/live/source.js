@@ -1,0 +1,24 @@
+/**
+ * A source describes one Firestore listener as plain data.
+ *
+ * @typedef {object} Source
+ * @property {string} path A collection or a document.
+ * @property {object} [filters] Equality filters, by field name.
+ * @property {[string, 'asc' | 'desc']} [orderBy] With filters, it needs a composite index.
+ * @property {number} [limit]
+ * @property {boolean} [isStaffOnly] Never saved on the phone, and dropped when no screen shows it.
+ * @property {boolean} [isSavedEmptyIgnored] Only the server may report that the list is empty.
+ */
+
+export function isDocumentSource(source) {
+  return source.path.split('/').length % 2 === 0;
+}
+
+export function getSourceKey({ path, filters, orderBy, limit }) {
+  return JSON.stringify({ path, filters, orderBy, limit });
+}
+
+/** Ids also come from deep links. One with a slash would address a different collection. */
+export function encodeId(id) {
+  return encodeURIComponent(id);
+}

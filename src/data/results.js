@@ -1,0 +1,5 @@
+import { useLiveQuery } from './live/useLiveQuery';
+
+export function useEventResults(eventId) {
+  return useLiveQuery(eventId && { path: 'results', filters: { eventId } });
+}

@@ -1,0 +1,10 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+
+import { App } from '@src/App';
+
+import { createDevServices } from './createDevServices';
+
+const services = createDevServices();
+
+registerRootComponent(() => <App services={services} />);

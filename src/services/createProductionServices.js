@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { createDocumentReader } from '@src/data/live/createDocumentReader';
+
+import { createAuthClient } from './createAuthClient';
+import { createFirebase } from './createFirebase';
+import { disableReachabilityChecks } from './disableReachabilityChecks';
+import { readConfig } from './readConfig';
+import { startCrashReporter } from './startCrashReporter';
+
+export function createProductionServices() {
+  const config = readConfig();
+  disableReachabilityChecks();
+  const crashReporter = startCrashReporter(config.bugsnag);
+  const firebase = createFirebase(config.firebase, getReactNativePersistence(AsyncStorage));
+  return {
+    firebase,
+    crashReporter,
+    authClient: createAuthClient(firebase.auth),
+    documentReader: createDocumentReader(firebase.firestore),
+  };
+}

@@ -14,6 +14,7 @@ import { createFirebase } from '@src/services/createFirebase';
 import { disableReachabilityChecks } from '@src/services/disableReachabilityChecks';
 
 import { PROJECT_ID, getEmulatorPorts } from './emulatorConfig';
+import { VenueMapStub } from './stubs/VenueMapStub';
 
 const isPreview = Platform.OS === 'web';
 
@@ -34,6 +35,12 @@ function connectToEmulators() {
   return firebase;
 }
 
+function getVenueMap() {
+  if (isPreview) return VenueMapStub;
+  // Loaded only on a phone, because react-native-maps throws at import in a browser.
+  return require('@src/services/GoogleVenueMap').getGoogleVenueMap();
+}
+
 export function createDevServices() {
   disableReachabilityChecks();
   const firebase = connectToEmulators();
@@ -42,5 +49,6 @@ export function createDevServices() {
     crashReporter: { notify: (error) => console.error(error) },
     authClient: createAuthClient(firebase.auth),
     documentReader: createDocumentReader(firebase.firestore),
+    VenueMap: getVenueMap(),
   };
 }

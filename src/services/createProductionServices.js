@@ -3,6 +3,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 
 import { createDocumentReader } from '@src/data/live/createDocumentReader';
 
+import { getGoogleVenueMap } from './GoogleVenueMap';
 import { createAuthClient } from './createAuthClient';
 import { createFirebase } from './createFirebase';
 import { disableReachabilityChecks } from './disableReachabilityChecks';
@@ -19,5 +20,6 @@ export function createProductionServices() {
     crashReporter,
     authClient: createAuthClient(firebase.auth),
     documentReader: createDocumentReader(firebase.firestore),
+    VenueMap: getGoogleVenueMap(),
   };
 }

@@ -3,6 +3,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@src/AppProviders';
 
 import { buildStaffUser } from '../documents';
+import { VenueMapStandIn } from './VenueMapStandIn';
 import { createMemoryAuthClient } from './createMemoryAuthClient';
 import { createMemoryDatabase } from './createMemoryDatabase';
 import { setIsConnected } from './netInfoMock';
@@ -44,6 +45,7 @@ export async function renderApp(
     authClient: createMemoryAuthClient({ user: login }),
     documentReader: database,
     crashReporter: { notify: jest.fn() },
+    VenueMap: VenueMapStandIn,
     ...overrides,
   };
 

@@ -1,3 +1,7 @@
+import { realpathSync } from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
 import { getEmulatorPorts } from '../../dev/emulatorConfig.js';
 
 const MAX_PORT_OFFSET = 20000;
@@ -15,6 +19,9 @@ function readPortOffset() {
 export const LOOPBACK_HOST = '127.0.0.1';
 export const PORT_OFFSET = readPortOffset();
 export const PORTS = getEmulatorPorts(PORT_OFFSET);
+
+/** Holds the suite's config, logs and sockets. */
+export const SUITE_DIRECTORY = path.join(realpathSync(os.tmpdir()), `drawbar-${PORT_OFFSET}`);
 
 /** The origin of one emulator, by its key in `PORTS`. */
 export function getEmulatorOrigin(name) {

@@ -1,20 +1,19 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { PROJECT_ID } from '../../dev/emulatorConfig.js';
-import { getEmulatorOrigin, LOOPBACK_HOST, PORT_OFFSET } from './settings.js';
+import { getEmulatorOrigin, LOOPBACK_HOST, PORT_OFFSET, SUITE_DIRECTORY } from './settings.js';
 import { createSuiteConfig, createSuiteEnvironment } from './suiteConfig.js';
+import { restoreTriggers } from './triggers.js';
 
 const POLL_INTERVAL_MS = 200;
-const SUITE_DIRECTORY = path.join(fs.realpathSync(os.tmpdir()), `drawbar-${PORT_OFFSET}`);
 
 export const SUITE_LOG_PATH = path.join(SUITE_DIRECTORY, 'emulators.log');
 
-export function isSuiteRunning() {
+function isSuiteRunning() {
   return fetch(getEmulatorOrigin('hub')).then(
     (response) => response.ok,
     () => false,
@@ -89,7 +88,9 @@ export async function startSuite({ clientHost = LOOPBACK_HOST } = {}) {
 
 /** Attaches to the suite at this port offset, or starts one. `stop` ends only a suite it started. */
 export async function ensureSuite() {
-  return (await isSuiteRunning()) ? { stop: async () => {} } : startSuite();
+  if (!(await isSuiteRunning())) return startSuite();
+  await restoreTriggers();
+  return { stop: async () => {} };
 }
 
 /** Runs `task` with a suite available and returns its result. */

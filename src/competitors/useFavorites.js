@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
 import { FAVORITES_PREFERENCE, usePreference } from '@src/data/preferences';
-import { showErrorToast } from '@src/ui/toast';
+import { showStorageErrorToast } from '@src/ui/toast';
 
 function toggleId(ids, id) {
   return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
@@ -13,10 +13,7 @@ export function useFavorites() {
   const favoriteIds = useMemo(() => new Set(value), [value]);
 
   const toggleFavorite = useCallback(
-    (competitorId) =>
-      update((ids) => toggleId(ids, competitorId)).catch(() =>
-        showErrorToast('Couldn’t save that. Your phone may be out of space.'),
-      ),
+    (competitorId) => update((ids) => toggleId(ids, competitorId)).catch(showStorageErrorToast),
     [update],
   );
 

@@ -24,3 +24,12 @@ export function joinPhrases(...parts) {
 export function formatWeight(weightLb) {
   return `${weightLb.toLocaleString('en-US')} lb`;
 }
+
+/** The first characters of the first and last word: "Ike de Boer" is "IB". */
+export function formatInitials(name) {
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => [...word][0]);
+  return (initials.length > 1 ? initials[0] + initials.at(-1) : initials.join('')).toUpperCase();
+}

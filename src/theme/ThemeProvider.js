@@ -1,5 +1,5 @@
-import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
+import { createContext, useContext, useEffect } from 'react';
+import { Appearance, StyleSheet, useColorScheme } from 'react-native';
 
 import { darkColors, lightColors } from './colors';
 
@@ -11,6 +11,12 @@ const ThemeContext = createContext(lightTheme);
 /** `appearance` is 'system', 'light' or 'dark'. */
 export function ThemeProvider({ appearance, children }) {
   const systemScheme = useColorScheme();
+
+  // Native pickers and the share sheet follow this, and not the context. Only phones have the method.
+  useEffect(() => {
+    Appearance.setColorScheme?.(appearance === 'system' ? 'unspecified' : appearance);
+  }, [appearance]);
+
   const scheme = appearance === 'system' ? systemScheme : appearance;
   return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
 }

@@ -2,7 +2,7 @@ import { RowGroup } from './Card';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 
-/** Radio rows for `options`, each `{ value, label, detail, icon }`. */
+/** A card that chooses one of `options` (`{ value, label, detail, icon }`). */
 export function OptionList({ options, value, onChange }) {
   return (
     <RowGroup role="radiogroup">

@@ -1,7 +1,7 @@
 import { OptionList } from './OptionList';
 import { Sheet } from './Sheet';
 
-/** Chooses one of `options` (`{ value, label, detail, icon }`) and closes. */
+/** An OptionList in a sheet that closes with the choice. */
 export function OptionSheet({ options, value, onChange, onClose, ...props }) {
   function selectValue(nextValue) {
     onClose();

@@ -9,3 +9,7 @@ export function showSuccessToast(message) {
 export function showErrorToast(message) {
   Toast.show({ type: 'error', text1: message, visibilityTime: ERROR_VISIBILITY_MS });
 }
+
+export function showStorageErrorToast() {
+  showErrorToast('Couldn’t save that. Your phone may be out of space.');
+}

@@ -9,3 +9,9 @@ export function useCompetitors(options) {
 export function useCompetitor(competitorId) {
   return useLiveQuery(competitorId && { path: `competitors/${encodeId(competitorId)}` });
 }
+
+/** One read however long the roster is. */
+export function useHasCompetitors() {
+  const query = useLiveQuery({ path: 'competitors', limit: 1 });
+  return { ...query, data: query.data && query.data.length > 0 };
+}

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatDate } from '@src/format/dateTime';
+import { joinDetails, joinPhrases } from '@src/format/text';
+import { spacing } from '@src/theme/metrics';
+import { Button } from '@src/ui/Button';
+import { HeroCard } from '@src/ui/HeroCard';
+import { Text } from '@src/ui/Text';
+
+import { openEntries, openRecord } from '../routes';
+
+export function NextEventCard({ event }) {
+  return (
+    <HeroCard style={styles.hero}>
+      <Text variant="overline" color="onHeroAccent">
+        {event.status === 'live' ? 'Live now' : 'Next event'}
+      </Text>
+      <Text role="heading" variant="heading" color="onHero">
+        {event.name}
+      </Text>
+      <Text color="onHeroSecondary">
+        {joinDetails(formatDate(event.date, 'short'), joinPhrases(event.city, event.state))}
+      </Text>
+      <View style={styles.actions}>
+        <Button
+          title="Entries"
+          icon="list"
+          variant="heroPrimary"
+          isCompact
+          onPress={() => openEntries(event.id)}
+          style={styles.action}
+        />
+        <Button
+          title="Edit event"
+          icon="create-outline"
+          variant="heroSecondary"
+          isCompact
+          onPress={() => openRecord('events', event.id)}
+          style={styles.action}
+        />
+      </View>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -60,7 +60,7 @@ export default {
   // The first test of a file also pays for transforming the app or starting a function.
   testTimeout: 120000,
   projects: [
-    createNodeProject('domain', ['functions/domain']),
+    createNodeProject('domain', ['functions/domain', 'dev/seed', 'benchmarks/support']),
     createPhoneProject('ios'),
     createPhoneProject('android'),
     emulatorProject,

@@ -3,15 +3,15 @@ import { DateTime } from 'luxon';
 import { groupBy } from '@domain/collections.js';
 
 import { buildClassEntries, createSlug } from '../../dev/seed/classEntries.js';
+import { addDerivedDocuments } from '../../dev/seed/derivedDocuments.js';
 import { buildClass, buildEvent, buildEventClass, buildSeason } from '../../dev/seed/documents.js';
 import { createRandom } from '../../dev/seed/random.js';
 
 const SHUFFLE_SEED = 2021;
 
-function convertRow({ driver, vehicle, distanceMilliFt, disqualified, exhibition }, vehicleOwners) {
-  if (!vehicleOwners.has(vehicle)) vehicleOwners.set(vehicle, createSlug(driver));
-  const pull = { distanceMilliFt, disqualified, dqReason: disqualified ? 'Disqualified' : '' };
-  return { driver, vehicle, vehicleOwnerId: vehicleOwners.get(vehicle), exhibition, pulls: [pull] };
+/** The hook values of a row. The files give no reason for a disqualification. */
+export function getHookValues({ distanceMilliFt, disqualified }) {
+  return { distanceMilliFt, disqualified, dqReason: disqualified ? 'Not published' : '' };
 }
 
 /**
@@ -38,22 +38,52 @@ export function planEventClasses(results) {
   });
 }
 
-/** The documents of planned event classes, all final and with their hooks, but without results. */
-export function buildArchiveDocuments(eventClasses) {
+function buildDocuments(eventClasses, { isScored }) {
   const documents = {};
-  const vehicleOwners = new Map();
+  // The files name no owners, so a vehicle belongs to the first driver seen with it.
+  const ownerIdsByVehicle = new Map();
   const latestYear = Math.max(...eventClasses.map(({ year }) => year));
+
+  function convertRow(row) {
+    const { entryId: id, driver, vehicle, exhibition } = row;
+    if (!ownerIdsByVehicle.has(vehicle)) ownerIdsByVehicle.set(vehicle, createSlug(driver));
+    const pulls = isScored ? [getHookValues(row)] : [];
+    return {
+      id,
+      driver,
+      vehicle,
+      vehicleOwnerId: ownerIdsByVehicle.get(vehicle),
+      exhibition,
+      pulls,
+    };
+  }
+
   for (const { year, eventId, classId, sort, date, rows, ...names } of eventClasses) {
     const seasonId = String(year);
-    const entries = rows.map((row) => ({ id: row.entryId, ...convertRow(row, vehicleOwners) }));
+    const eventStatus = isScored ? 'final' : 'scheduled';
     Object.assign(
       documents,
-      buildSeason({ id: seasonId, year, isCurrent: year === latestYear, distanceDecimalCount: 3 }),
+      buildSeason({ id: seasonId, year, isCurrent: year === latestYear }),
       buildClass({ id: classId, seasonId, name: names.class, sort }),
-      buildEvent({ id: eventId, seasonId, name: names.event, date, status: 'final' }),
-      buildEventClass({ eventId, classId, sort, status: 'final' }),
-      buildClassEntries({ eventId, classId, entries, lastHookAt: Date.parse(date) }),
+      buildEvent({ id: eventId, seasonId, name: names.event, date, status: eventStatus }),
+      buildEventClass({ eventId, classId, sort, status: isScored ? 'final' : 'pending' }),
+      buildClassEntries({
+        eventId,
+        classId,
+        entries: rows.map(convertRow),
+        lastHookAt: Date.parse(date),
+      }),
     );
   }
   return documents;
+}
+
+/** Planned event classes before their events: entries, but no hooks. */
+export function buildUnscoredDocuments(eventClasses) {
+  return buildDocuments(eventClasses, { isScored: false });
+}
+
+/** Planned event classes after their events: final, with hooks, results and standings. */
+export function buildScoredDocuments(eventClasses) {
+  return addDerivedDocuments(buildDocuments(eventClasses, { isScored: true }));
 }

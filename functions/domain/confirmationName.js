@@ -1,12 +1,8 @@
-/** Phone keyboards replace straight quotes and double hyphens as they are typed. */
+import { normalizeText } from './normalizeText.js';
+
+/** Phone keyboards turn double quotes and two hyphens into other characters as they are typed. */
 function normalizeName(name) {
-  return name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/[-–—]+/g, '-')
-    .replace(/\s/g, '');
+  return normalizeText(name).replace(/[ "“”—]/g, '');
 }
 
 /** Whether `typedName` confirms the deletion of the record called `name`. Ignores case and spaces. */

@@ -1,5 +1,6 @@
 /** Entries, results and standings hold copies of names and dates, so that a row costs no lookup. */
 import { database, runTransaction } from '../common/database.js';
+import { getFullName } from '../domain/competitorNames.js';
 import { rebuildStandings } from '../scoring/saveStandings.js';
 
 /** `idField` is the field by which entries and results refer to a document of the source. */
@@ -8,7 +9,7 @@ export const COPY_SOURCES = {
     collectionId: 'competitors',
     idField: 'competitorId',
     isCopiedToEntries: true,
-    getCopies: ({ firstName, lastName }) => ({ driverName: `${firstName} ${lastName}` }),
+    getCopies: (competitor) => ({ driverName: getFullName(competitor) }),
   },
   vehicle: {
     collectionId: 'vehicles',

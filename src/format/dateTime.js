@@ -10,6 +10,7 @@ const DATE_FORMATS = {
   short: 'ccc, LLL d',
   monthDay: 'LLL d',
   month: 'LLLL',
+  shortMonth: 'LLL',
   weekday: 'ccc',
   day: 'dd',
 };

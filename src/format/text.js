@@ -33,3 +33,8 @@ export function formatInitials(name) {
     .map((word) => [...word][0]);
   return (initials.length > 1 ? initials[0] + initials.at(-1) : initials.join('')).toUpperCase();
 }
+
+/** Joins the non-empty lines of a shared message. */
+export function joinLines(...lines) {
+  return lines.filter(Boolean).join('\n');
+}

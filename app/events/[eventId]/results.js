@@ -1,0 +1,1 @@
+export { EventResultsScreen as default } from '@src/results/EventResultsScreen';

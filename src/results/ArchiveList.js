@@ -1,0 +1,56 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatDate } from '@src/format/dateTime';
+import { joinPhrases } from '@src/format/text';
+import { openEventResults } from '@src/navigation/routes';
+import { DateBlock } from '@src/schedule/DateBlock';
+import { MonthHeader } from '@src/schedule/MonthHeader';
+import { formatVenue } from '@src/schedule/eventText';
+import { buildMonthItems } from '@src/schedule/monthItems';
+import { spacing } from '@src/theme/metrics';
+import { CardSlice } from '@src/ui/Card';
+import { ListRow } from '@src/ui/ListRow';
+import { VirtualList } from '@src/ui/VirtualList';
+
+import { LatestEventCard } from './LatestEventCard';
+
+const getItemType = (item) => item.type;
+
+function renderItem({ item }) {
+  if (item.type === 'month') return <MonthHeader title={item.title} />;
+  const { event, isFirst, isLast } = item;
+  const venue = formatVenue(event);
+  return (
+    <CardSlice isFirst={isFirst} isLast={isLast} style={isLast && styles.lastRow}>
+      <ListRow
+        title={event.name}
+        subtitle={venue}
+        label={joinPhrases(event.name, formatDate(event.date, 'long'), venue)}
+        leading={<DateBlock date={event.date} />}
+        hasChevron
+        onPress={() => openEventResults(event.id)}
+      />
+    </CardSlice>
+  );
+}
+
+/** Final `events` by month, newest first. With `hasHero` the first one is a card above the rest. */
+export function ArchiveList({ events, hasHero }) {
+  const items = useMemo(
+    () => buildMonthItems(hasHero ? events.slice(1) : events),
+    [events, hasHero],
+  );
+  return (
+    <VirtualList
+      data={items}
+      renderItem={renderItem}
+      getItemType={getItemType}
+      ListHeaderComponent={hasHero ? <LatestEventCard event={events[0]} /> : null}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  lastRow: { marginBottom: spacing.md },
+});

@@ -1,0 +1,38 @@
+import { joinPhrases } from '@src/format/text';
+import { createThemedStyles } from '@src/theme/ThemeProvider';
+import { Badge } from '@src/ui/Badge';
+import { ListRow } from '@src/ui/ListRow';
+import { Text } from '@src/ui/Text';
+
+function getEntryBadge(entry) {
+  if (entry.scratched) return { label: 'Scratched', tone: 'accent' };
+  return entry.exhibition ? { label: 'Exhibition', tone: 'info' } : null;
+}
+
+/** One line of a class's entry list. Other props go to ListRow. */
+export function EntryRow({ entry, ...props }) {
+  const styles = useStyles();
+  const { hookOrder, driverName, vehicleName } = entry;
+  const badge = getEntryBadge(entry);
+  return (
+    <ListRow
+      title={driverName}
+      titleColor={entry.scratched ? 'secondaryText' : 'text'}
+      subtitle={vehicleName}
+      label={joinPhrases(`Hook ${hookOrder}`, driverName, vehicleName, badge?.label)}
+      leading={
+        <Text variant="label" color="secondaryText" align="center" style={styles.hookOrder}>
+          {hookOrder}
+        </Text>
+      }
+      trailing={badge && <Badge {...badge} />}
+      style={styles.row}
+      {...props}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { backgroundColor: colors.background },
+  hookOrder: { minWidth: 22 },
+}));

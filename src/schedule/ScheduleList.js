@@ -1,0 +1,45 @@
+import { useMemo, useState } from 'react';
+
+import { VirtualList } from '@src/ui/VirtualList';
+import { useNow } from '@src/ui/useNow';
+
+import { MonthHeader } from './MonthHeader';
+import { ScheduleRow } from './ScheduleRow';
+import { findLiveOrNextEvent, findNextEvent } from './eventTiming';
+import { buildMonthItems } from './monthItems';
+
+const CLOCK_INTERVAL_MS = 60000;
+
+const getItemType = (item) => item.type;
+
+/**
+ * The item above the live or next event: its month, or the event before it as a sign that the list
+ * continues upward. Undefined when the list opens at the top.
+ */
+function findInitialIndex(items, events, nowMs) {
+  const event = findLiveOrNextEvent(events, nowMs);
+  const index = items.findIndex((item) => item.id === event?.id) - 1;
+  return index > 0 ? index : undefined;
+}
+
+/** `events` are one season's, in start order. */
+export function ScheduleList({ events }) {
+  const nowMs = useNow(CLOCK_INTERVAL_MS);
+  const items = useMemo(() => buildMonthItems(events), [events]);
+  const nextEvent = useMemo(() => findNextEvent(events, nowMs), [events, nowMs]);
+  const [initialIndex] = useState(() => findInitialIndex(items, events, nowMs));
+
+  function renderItem({ item }) {
+    if (item.type === 'month') return <MonthHeader title={item.title} />;
+    return <ScheduleRow event={item.event} isNext={item.event === nextEvent} nowMs={nowMs} />;
+  }
+
+  return (
+    <VirtualList
+      data={items}
+      renderItem={renderItem}
+      getItemType={getItemType}
+      initialScrollIndex={initialIndex}
+    />
+  );
+}

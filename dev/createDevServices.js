@@ -12,8 +12,10 @@ import { createDocumentReader } from '@src/data/live/createDocumentReader';
 import { createAuthClient } from '@src/services/createAuthClient';
 import { createFirebase } from '@src/services/createFirebase';
 import { disableReachabilityChecks } from '@src/services/disableReachabilityChecks';
+import { NativeDateTimeInput } from '@src/services/NativeDateTimeInput';
 
 import { PROJECT_ID, getEmulatorPorts } from './emulatorConfig';
+import { DateTimeInputStub } from './stubs/DateTimeInputStub';
 import { VenueMapStub } from './stubs/VenueMapStub';
 
 const isPreview = Platform.OS === 'web';
@@ -49,6 +51,7 @@ export function createDevServices() {
     crashReporter: { notify: (error) => console.error(error) },
     authClient: createAuthClient(firebase.auth),
     documentReader: createDocumentReader(firebase.firestore),
+    DateTimeInput: isPreview ? DateTimeInputStub : NativeDateTimeInput,
     VenueMap: getVenueMap(),
   };
 }

@@ -7,6 +7,7 @@ import { getGoogleVenueMap } from './GoogleVenueMap';
 import { createAuthClient } from './createAuthClient';
 import { createFirebase } from './createFirebase';
 import { disableReachabilityChecks } from './disableReachabilityChecks';
+import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { readConfig } from './readConfig';
 import { startCrashReporter } from './startCrashReporter';
 
@@ -20,6 +21,7 @@ export function createProductionServices() {
     crashReporter,
     authClient: createAuthClient(firebase.auth),
     documentReader: createDocumentReader(firebase.firestore),
+    DateTimeInput: NativeDateTimeInput,
     VenueMap: getGoogleVenueMap(),
   };
 }

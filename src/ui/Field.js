@@ -31,11 +31,17 @@ export function Field({ label, error, hint, style, children }) {
 }
 
 /** The outlined box that holds an input. */
-export function FieldBox({ hasError, isFocused, style, ...props }) {
+export function FieldBox({ hasError, isFocused, isReadOnly, style, ...props }) {
   const styles = useStyles();
   return (
     <View
-      style={[styles.box, isFocused && styles.focusedBox, hasError && styles.invalidBox, style]}
+      style={[
+        styles.box,
+        isReadOnly && styles.readOnlyBox,
+        isFocused && styles.focusedBox,
+        hasError && styles.invalidBox,
+        style,
+      ]}
       {...props}
     />
   );
@@ -54,6 +60,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  readOnlyBox: { backgroundColor: colors.mutedSurface },
   focusedBox: { borderColor: colors.text },
   invalidBox: { borderColor: colors.accent },
 }));

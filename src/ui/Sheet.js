@@ -26,7 +26,7 @@ function useAndroidBackButton(onPress) {
   }, [onPress]);
 }
 
-function OpenSheet({ title, subtitle, onClose, children }) {
+function OpenSheet({ title, subtitle, hasWheel, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -49,6 +49,7 @@ function OpenSheet({ title, subtitle, onClose, children }) {
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       topInset={insets.top}
       keyboardBlurBehavior="restore"
+      enableContentPanningGesture={!hasWheel}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -79,6 +80,7 @@ function OpenSheet({ title, subtitle, onClose, children }) {
 /**
  * A bottom sheet as tall as its children. They render in a portal above the navigator, so they
  * navigate with expo-router's `router` object and not with its React hooks.
+ * With `hasWheel`, a drag on the content turns the native picker wheel and does not move the sheet.
  */
 export function Sheet({ isOpen, ...props }) {
   return isOpen ? <OpenSheet {...props} /> : null;

@@ -17,6 +17,7 @@ export function TextField({
   label,
   isLabelHidden,
   error,
+  hasError = Boolean(error),
   hint,
   leading,
   trailing,
@@ -35,7 +36,7 @@ export function TextField({
 
   return (
     <Field label={isLabelHidden ? '' : label} error={error} hint={hint} style={style}>
-      <FieldBox hasError={Boolean(error)} isFocused={isFocused}>
+      <FieldBox hasError={hasError} isReadOnly={props.readOnly} isFocused={isFocused}>
         {leading}
         <Input
           aria-label={label}

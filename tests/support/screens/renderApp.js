@@ -2,6 +2,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '@src/AppProviders';
 
+import { DateTimeInputStub } from '../../../dev/stubs/DateTimeInputStub';
 import { buildStaffUser } from '../documents';
 import { VenueMapStandIn } from './VenueMapStandIn';
 import { createMemoryAuthClient } from './createMemoryAuthClient';
@@ -45,6 +46,7 @@ export async function renderApp(
     authClient: createMemoryAuthClient({ user: login }),
     documentReader: database,
     crashReporter: { notify: jest.fn() },
+    DateTimeInput: DateTimeInputStub,
     VenueMap: VenueMapStandIn,
     ...overrides,
   };

@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-import { HEADLESS_EXPO_ENVIRONMENT } from './expoEnvironment.js';
+import { EXPO_ENVIRONMENT } from './expoEnvironment.js';
 import { runCommand } from './runCommand.js';
 
 const OUTPUT_DIRECTORY = 'build/native';
@@ -34,7 +34,7 @@ function exportBundles() {
   ];
   return runCommand('expo', args, {
     env: {
-      ...HEADLESS_EXPO_ENVIRONMENT,
+      ...EXPO_ENVIRONMENT,
       ...PLACEHOLDER_SETTINGS,
       EXPO_NO_DOTENV: '1',
       TMPDIR: temporaryDirectory,

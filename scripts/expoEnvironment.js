@@ -1,8 +1,6 @@
-/** Keeps the Expo CLI from contacting Expo's servers or opening desktop tools. */
+/** Keeps the Expo CLI off the network. Without the last setting it downloads a debugger app. */
 export const EXPO_ENVIRONMENT = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
 };
-
-/** The same for a run without a developer at the terminal. */
-export const HEADLESS_EXPO_ENVIRONMENT = { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1' };

@@ -5,7 +5,7 @@ import path from 'node:path';
 import serveHandler from 'serve-handler';
 
 import { getEmulatorOrigin, LOOPBACK_HOST, PORTS } from '../../../scripts/emulators/settings.js';
-import { HEADLESS_EXPO_ENVIRONMENT } from '../../../scripts/expoEnvironment.js';
+import { EXPO_ENVIRONMENT } from '../../../scripts/expoEnvironment.js';
 import { runCommand } from '../../../scripts/runCommand.js';
 
 const OUTPUT_DIRECTORY = path.resolve('build/web');
@@ -23,7 +23,7 @@ export async function ensurePreview() {
   const exitCode = await runCommand(
     'npx',
     ['expo', 'export', '--platform', 'web', '--output-dir', OUTPUT_DIRECTORY],
-    { cwd: 'dev', env: { ...HEADLESS_EXPO_ENVIRONMENT, NODE_ENV: 'production' } },
+    { cwd: 'dev', env: { ...EXPO_ENVIRONMENT, NODE_ENV: 'production' } },
   );
   if (exitCode !== 0) throw new Error(`The web export failed with exit code ${exitCode}`);
 

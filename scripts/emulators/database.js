@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { Timestamp } from 'firebase-admin/firestore';
+import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
 import { PROJECT_ID } from '../../dev/emulatorConfig.js';
 import { adminFirestore } from './admin.js';
@@ -9,6 +9,9 @@ import { areTriggersDisabled, runWithoutTriggers } from './triggers.js';
 
 const TIMESTAMP_FIELDS = ['createdAt', 'updatedAt', 'recordedAt'];
 const BATCH_SIZE = 500;
+const HTTP_CONFLICT = 409;
+const LOCK_TIMEOUT_CODES = [HTTP_CONFLICT, GrpcStatus.ABORTED];
+const MAX_WRITE_ATTEMPTS = 10;
 const PROJECT_PATH = `/emulator/v1/projects/${PROJECT_ID}`;
 
 // Each entry or hook that is written or deleted fires a trigger. Beyond this count, waiting for
@@ -23,8 +26,21 @@ async function sendRequest(emulatorName, method, path, body) {
     headers: { Authorization: 'Bearer owner' },
   });
   const text = await response.text();
-  if (!response.ok)
-    throw new Error(`${method} ${path} failed with HTTP ${response.status}: ${text}`);
+  if (!response.ok) {
+    const error = new Error(`${method} ${path} failed with HTTP ${response.status}: ${text}`);
+    throw Object.assign(error, { code: response.status });
+  }
+}
+
+/** A trigger's transaction, left over from earlier writes, can hold locks for a few seconds. */
+async function retryOnLockTimeout(write) {
+  for (let attempt = 1; ; attempt += 1) {
+    try {
+      return await write();
+    } catch (error) {
+      if (!LOCK_TIMEOUT_CODES.includes(error.code) || attempt === MAX_WRITE_ATTEMPTS) throw error;
+    }
+  }
 }
 
 function mapTimestampFields(data, convert) {
@@ -72,7 +88,7 @@ async function commitDocuments(documents) {
       if (data === null) batch.delete(reference);
       else batch.set(reference, mapTimestampFields(data, Timestamp.fromMillis));
     }
-    await batch.commit();
+    await retryOnLockTimeout(() => batch.commit());
   }
 }
 
@@ -86,7 +102,7 @@ export async function writeDocuments(documents) {
 export async function resetDatabase(documents = {}) {
   async function replaceContents() {
     await sendRequest('auth', 'DELETE', `${PROJECT_PATH}/accounts`);
-    await deleteAllDocuments();
+    await retryOnLockTimeout(deleteAllDocuments);
     await commitDocuments(documents);
   }
   const isBulk = isBulkWrite(documents) || (await isBulkDelete());

@@ -48,7 +48,11 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.js'],
-    moduleNameMapper,
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro's entry point. The worklets of the CommonJS build capture all of react-native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],

@@ -5,17 +5,18 @@ import { TextField } from '@src/ui/TextField';
 /** The `email` field of a react-hook-form form. */
 export function EmailField({ control, ...props }) {
   const { field, fieldState } = useController({ control, name: 'email' });
+  const { ref, value, onChange, onBlur } = field;
   return (
     <TextField
-      ref={field.ref}
+      ref={ref}
       label="E-mail"
-      value={field.value}
+      value={value}
       error={fieldState.error?.message}
       inputMode="email"
       autoCapitalize="none"
       autoCorrect={false}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onChangeText={onChange}
+      onBlur={onBlur}
       {...props}
     />
   );

@@ -9,19 +9,20 @@ import { TextField } from '@src/ui/TextField';
 /** The `password` field of a react-hook-form form, with a button that reveals it. */
 export function PasswordField({ control, ...props }) {
   const { field, fieldState } = useController({ control, name: 'password' });
+  const { ref, value, onChange, onBlur } = field;
   const [isRevealed, setIsRevealed] = useState(false);
   return (
     <TextField
-      ref={field.ref}
+      ref={ref}
       label="Password"
-      value={field.value}
+      value={value}
       error={fieldState.error?.message}
       secureTextEntry={!isRevealed}
       autoCapitalize="none"
       autoComplete="current-password"
       autoCorrect={false}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onChangeText={onChange}
+      onBlur={onBlur}
       trailing={
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

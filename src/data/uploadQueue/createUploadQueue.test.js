@@ -108,7 +108,7 @@ describe('enqueue', () => {
     expect(sentOperations.map(({ baseRevision }) => baseRevision)).toEqual([4, 5]);
   });
 
-  it('keeps a base revision that is newer than its uploaded predecessor', async () => {
+  it('keeps the given base revision once its predecessor is uploaded', async () => {
     const { queue, sentOperations } = await enqueueAndDrain([buildHookDraft('a')]);
 
     await queue.enqueue([buildHookDraft('a', 2000, 7)]);
@@ -151,6 +151,7 @@ describe('stored queue', () => {
 
   it.each([
     ['truncated text', '{"version":1,"operations":[{"ty'],
+    ['an unknown operation', '{"version":1,"operations":[{"type":"weighIn"}]}'],
     ['a later version', '{"version":2,"operations":[]}'],
   ])('never overwrites %s', async (_, text) => {
     const storage = createMemoryStorage();

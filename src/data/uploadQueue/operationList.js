@@ -16,15 +16,14 @@ export function isAwaitingDecision(operation) {
 }
 
 function findLastEdit(operations, hookId) {
-  return operations.filter((operation) => operation.payload.hookId === hookId).at(-1);
+  return operations
+    .filter((operation) => isQueued(operation) && operation.payload.hookId === hookId)
+    .at(-1);
 }
 
 function getBaseRevision(operations, draft) {
   const predecessor = draft.type === 'saveHook' && findLastEdit(operations, draft.payload.hookId);
-  if (!predecessor) return draft.baseRevision;
-  const nextRevision = predecessor.baseRevision + 1;
-  // After an upload a colleague can have edited the hook, and the draft knows that revision.
-  return isQueued(predecessor) ? nextRevision : Math.max(nextRevision, draft.baseRevision);
+  return predecessor ? predecessor.baseRevision + 1 : draft.baseRevision;
 }
 
 /** `additions` are drafts with `operationId`, `uid` and `createdAtMs`. */

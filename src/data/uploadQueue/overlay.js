@@ -11,13 +11,14 @@ import { summarizeQueue } from './summarizeQueue';
 
 // A snapshot that arrives this soon after an upload can still predate it.
 const LISTENER_LAG_MS = 5000;
+// Hooks can allow for a far slower listener, because their revisions tell which value is newer.
+const HOOK_LISTENER_LAG_MS = 60000;
 
 const SAVED = { status: 'saved', problem: null };
 
-function selectUndelivered(operations, { receivedAt }) {
+function selectUndelivered(operations, { receivedAt }, lagMs = LISTENER_LAG_MS) {
   return operations.filter(
-    (operation) =>
-      isQueued(operation) || (receivedAt ?? 0) < operation.uploadedAtMs + LISTENER_LAG_MS,
+    (operation) => isQueued(operation) || receivedAt < operation.uploadedAtMs + lagMs,
   );
 }
 
@@ -106,12 +107,13 @@ function buildHook({ operationId, uid, eventId, classId, baseRevision, createdAt
   };
 }
 
-/** Returns the hooks, each with `upload`. Revisions tell exactly what a snapshot contains. */
+/** Returns the hooks, each with `upload`. */
 export function overlayHooks(snapshot, operations) {
   if (!snapshot.data) return undefined;
   const hooks = indexRows(snapshot.data);
   const getUpload = createUploadLookup(operations);
-  for (const operation of operations.filter(({ type }) => type === 'saveHook')) {
+  const undelivered = selectUndelivered(operations, snapshot, HOOK_LISTENER_LAG_MS);
+  for (const operation of undelivered.filter(({ type }) => type === 'saveHook')) {
     const row = hooks.get(operation.payload.hookId);
     const isDelivered = !isQueued(operation) && row?.revision > operation.baseRevision;
     if (!isDelivered) {

@@ -1,19 +1,25 @@
+import { z } from 'zod';
+
 /**
  * The stored queue is `{ version, operations }` under one key per account. A phone can hold hooks
  * across an app update, so a new version must add a migration from every earlier one here.
  */
 const STORED_VERSION = 1;
 
+const storedQueueSchema = z.object({
+  version: z.literal(STORED_VERSION),
+  operations: z.array(
+    z.looseObject({
+      operationId: z.string(),
+      type: z.enum(['saveHook', 'updateEntries', 'addEntry', 'startEvent', 'startClass']),
+      status: z.enum(['pending', 'rejected', 'conflict', 'uploaded']),
+      payload: z.looseObject({}),
+    }),
+  ),
+});
+
 function createStorageError(code, message, cause) {
   return Object.assign(new Error(message, { cause }), { code });
-}
-
-function parseOperations(text) {
-  const { version, operations } = JSON.parse(text);
-  if (version !== STORED_VERSION || !Array.isArray(operations)) {
-    throw new Error(`Expected operations of version=${STORED_VERSION}, got version=${version}.`);
-  }
-  return operations;
 }
 
 /**
@@ -31,9 +37,9 @@ export function createQueueStorage({ storage, uid, email }) {
       try {
         queueKey = await storage.getItem(aliasKey);
         const text = await storage.getItem(queueKey ?? ownKey);
-        return text === null
-          ? []
-          : parseOperations(text).map((operation) => ({ ...operation, uid }));
+        if (text === null) return [];
+        const { operations } = storedQueueSchema.parse(JSON.parse(text));
+        return operations.map((operation) => ({ ...operation, uid }));
       } catch (error) {
         throw createStorageError('upload-queue/unreadable', 'Cannot read the upload queue.', error);
       }

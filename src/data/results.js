@@ -18,8 +18,3 @@ export function useCompetitorResults({ competitorId, idFields, seasonId }) {
   }));
   return useLiveDocuments(sources);
 }
-
-/** The results in position 1, which are several for a class with a shared win. */
-export function useEventWinners(eventId) {
-  return useLiveQuery(eventId && { path: 'results', filters: { eventId, position: 1 } });
-}

@@ -1,3 +1,5 @@
+import { splitFilterValues } from './live/source';
+import { useLiveDocuments } from './live/useLiveDocuments';
 import { useLiveQuery } from './live/useLiveQuery';
 
 const compareByHookOrder = (a, b) => a.hookOrder - b.hookOrder;
@@ -5,4 +7,28 @@ const compareByHookOrder = (a, b) => a.hookOrder - b.hookOrder;
 export function useEventEntries(eventId, options) {
   const source = eventId && { path: 'entries', filters: { eventId } };
   return useLiveQuery(source, { ...options, compare: compareByHookOrder });
+}
+
+/** A class's entries at every event of its season. */
+export function useSeasonClassEntries(classId) {
+  const source = { path: 'entries', filters: { classId }, isStaffOnly: true };
+  return useLiveQuery(source, { compare: compareByHookOrder });
+}
+
+export function useEntriesOfEvents(eventIds) {
+  return useLiveDocuments(eventIds.map((eventId) => ({ path: 'entries', filters: { eventId } })));
+}
+
+/**
+ * The entries that hold `competitorId` in any of `idFields`. An entry has no seasonId, so a
+ * season's `classIds` keep the other seasons from being read.
+ */
+export function useCompetitorEntries({ competitorId, idFields, classIds }) {
+  const sources = idFields.flatMap((idField) =>
+    splitFilterValues(classIds).map((classId) => ({
+      path: 'entries',
+      filters: { [idField]: competitorId, classId },
+    })),
+  );
+  return useLiveDocuments(sources);
 }

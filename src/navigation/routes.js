@@ -22,3 +22,7 @@ export function openEventResults(eventId, classId) {
 export function openCompetitor(competitorId, seasonId) {
   router.push({ pathname: '/competitors/[competitorId]', params: { competitorId, seasonId } });
 }
+
+export function openPointsRules(seasonId) {
+  router.push({ pathname: '/points/[seasonId]', params: { seasonId } });
+}

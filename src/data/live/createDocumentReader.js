@@ -20,7 +20,9 @@ const PROBE_PATH = 'standings/connection-probe';
 function createReference(firestore, source) {
   if (isDocumentSource(source)) return doc(firestore, source.path);
   const filters = Object.entries(source.filters ?? {});
-  const constraints = filters.map(([field, value]) => where(field, '==', value));
+  const constraints = filters.map(([field, value]) =>
+    where(field, Array.isArray(value) ? 'in' : '==', value),
+  );
   if (source.orderBy) constraints.push(orderBy(...source.orderBy));
   if (source.limit) constraints.push(limit(source.limit));
   return query(collection(firestore, source.path), ...constraints);

@@ -15,7 +15,9 @@ function readSource(documents, source) {
   return Object.keys(documents)
     .filter((path) => documents[path] && splitPath(path).collectionPath === source.path)
     .map(readDocument)
-    .filter((document) => filters.every(([field, value]) => document[field] === value))
+    .filter((document) =>
+      filters.every(([field, value]) => [value].flat().includes(document[field])),
+    )
     .sort((a, b) => (a[orderField] > b[orderField] ? sign : -sign))
     .slice(0, source.limit);
 }

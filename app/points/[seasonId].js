@@ -1,0 +1,1 @@
+export { PointsRulesScreen as default } from '@src/standings/rules/PointsRulesScreen';

@@ -1,0 +1,60 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { useCompetitor } from '@src/data/competitors';
+import { combineQueries } from '@src/data/live/useLiveQuery';
+import { useCompetitorVehicles } from '@src/data/vehicles';
+import { SeasonPicker } from '@src/seasons/SeasonPicker';
+import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
+import { NotFoundState } from '@src/ui/NotFoundState';
+import { QueryBoundary } from '@src/ui/QueryBoundary';
+import { StackScreen } from '@src/ui/Screen';
+
+import { FollowButton } from './FollowButton';
+import { NoResultsState } from './NoResultsState';
+import { ProfileHero } from './ProfileHero';
+import { ProfileList } from './ProfileList';
+import { useProfileSeason } from './useProfileSeason';
+
+export function ProfileScreen() {
+  const { competitorId } = useLocalSearchParams();
+  const selection = useSelectedSeason();
+  const { season, seasonsQuery } = selection;
+  const competitorQuery = useCompetitor(competitorId);
+  const vehiclesQuery = useCompetitorVehicles(competitorId);
+  const seasonQuery = useProfileSeason(competitorId, season);
+  const competitor = competitorQuery.data;
+
+  if (competitor === null) {
+    return (
+      <StackScreen title="Competitor">
+        <NotFoundState subject="Competitor" />
+      </StackScreen>
+    );
+  }
+
+  const query = combineQueries(competitorQuery, vehiclesQuery, seasonsQuery, seasonQuery);
+  const actions = (
+    <>
+      {competitor && <FollowButton competitor={competitor} />}
+      <SeasonPicker selection={selection} />
+    </>
+  );
+  return (
+    <StackScreen title="Competitor" actions={actions}>
+      <QueryBoundary query={query} hasHero>
+        {() => (
+          <ProfileList
+            key={season?.id}
+            competitorId={competitorId}
+            season={season}
+            profileSeason={seasonQuery.data}
+            ListHeaderComponent={
+              <ProfileHero competitor={competitor} vehicles={vehiclesQuery.data} />
+            }
+            ListEmptyComponent={<NoResultsState competitor={competitor} selection={selection} />}
+          />
+        )}
+      </QueryBoundary>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFavorites } from '@src/competitors/useFavorites';
+import { spacing } from '@src/theme/metrics';
+import { VirtualList } from '@src/ui/VirtualList';
+
+import { LeaderCard } from './LeaderCard';
+import { ProjectedPointsLink } from './ProjectedPointsLink';
+import { StandingsFooter } from './StandingsFooter';
+import { StandingsRow } from './StandingsRow';
+import { TableHeader } from './TableHeader';
+import { describeLeader } from './describeStandings';
+import { useHasColumns } from './tableColumns';
+
+/** `standings` has at least one row. `progress` is the result of useSeasonProgress. */
+export function StandingsTable({ standings, season, progress }) {
+  const { classId, pointsBasis, rows } = standings;
+  const { events, isFinished, pullingEvent } = progress;
+  const { favoriteIds } = useFavorites();
+  const hasColumns = useHasColumns();
+
+  // The list stays mounted across classes so that it recycles its rows.
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [classId]);
+
+  const isFollowed = (row) =>
+    [row.competitorId, ...row.driverIds].some((id) => favoriteIds.has(id));
+
+  return (
+    <VirtualList
+      ref={list}
+      data={rows}
+      renderItem={({ item, index }) => (
+        <StandingsRow
+          row={item}
+          seasonId={season.id}
+          pointsBasis={pointsBasis}
+          hasColumns={hasColumns}
+          isStarred={isFollowed(item)}
+          isLast={index === rows.length - 1}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <LeaderCard
+            leader={describeLeader({ standings, season, events, isFinished })}
+            isChampion={isFinished}
+          />
+          {pullingEvent && <ProjectedPointsLink eventId={pullingEvent.id} classId={classId} />}
+          <TableHeader pointsBasis={pointsBasis} hasColumns={hasColumns} />
+        </View>
+      }
+      ListFooterComponent={<StandingsFooter standings={standings} season={season} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md },
+});

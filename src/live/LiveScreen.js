@@ -1,15 +1,24 @@
-import { NoSeasonState } from '@src/seasons/NoSeasonState';
-import { SeasonPicker } from '@src/seasons/SeasonPicker';
-import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
+import { useLocalSearchParams } from 'expo-router';
+
+import { useEventsByStatus } from '@src/data/events';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
 import { TabScreen } from '@src/ui/Screen';
 
+import { LiveEvent } from './LiveEvent';
+import { BetweenEvents } from './betweenEvents/BetweenEvents';
+import { selectEvent } from './selection';
+
 export function LiveScreen() {
-  const selection = useSelectedSeason();
+  const { eventId } = useLocalSearchParams();
+  const liveEventsQuery = useEventsByStatus('live');
+  const liveEvents = liveEventsQuery.data ?? [];
+  const event = selectEvent(liveEvents, eventId);
+  if (event) return <LiveEvent key={event.id} event={event} liveEvents={liveEvents} />;
+
   return (
-    <TabScreen title="Live" actions={<SeasonPicker selection={selection} />}>
-      <QueryBoundary query={selection.seasonsQuery}>
-        {() => !selection.season && <NoSeasonState icon="radio-outline" />}
+    <TabScreen title="Live">
+      <QueryBoundary query={liveEventsQuery} hasHero hasStaleNotice={false}>
+        {() => <BetweenEvents />}
       </QueryBoundary>
     </TabScreen>
   );

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+
+import { openTab } from '@src/navigation/routes';
+import { spacing } from '@src/theme/metrics';
+import { Button } from '@src/ui/Button';
+import { HeroCard } from '@src/ui/HeroCard';
+import { Icon } from '@src/ui/Icon';
+import { Text } from '@src/ui/Text';
+
+const SEASON_OVER = {
+  icon: 'trophy',
+  title: 'The season is over',
+  message: 'Thanks for pulling with us. The next schedule shows up here once it’s posted.',
+  buttonTitle: 'See final standings',
+  path: '/standings',
+};
+
+const NOTHING_SCHEDULED = {
+  icon: 'calendar',
+  title: 'No pulls coming up',
+  message: 'The countdown starts as soon as the next event is posted.',
+  buttonTitle: 'See the schedule',
+  path: '/schedule',
+};
+
+export function NoNextEventCard({ season, isSeasonOver }) {
+  const { icon, title, message, buttonTitle, path } = isSeasonOver
+    ? SEASON_OVER
+    : NOTHING_SCHEDULED;
+  return (
+    <HeroCard style={styles.card}>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text variant="overline" color="onHeroAccent">
+            {season.name}
+          </Text>
+          <Text role="heading" variant="title" color="onHero">
+            {title}
+          </Text>
+        </View>
+        <Icon name={icon} size={40} color="first" />
+      </View>
+      <Text color="onHeroSecondary">{message}</Text>
+      <Button
+        title={buttonTitle}
+        variant="heroPrimary"
+        onPress={() => openTab({ pathname: path, params: { seasonId: season.id } })}
+        style={styles.button}
+      />
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1, gap: spacing.xs },
+  button: { marginTop: spacing.md },
+});

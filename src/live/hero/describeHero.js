@@ -1,0 +1,89 @@
+import { formatPull, formatPullOffs, formatPullWithUnit } from '@src/format/pull';
+import { formatCount, joinDetails, joinPhrases } from '@src/format/text';
+
+import { formatPullOffRound } from '../liveClasses';
+
+/** "Ike de Boer" is "I. de Boer". */
+function abbreviateName(fullName) {
+  const [firstName, ...lastNames] = fullName.split(' ');
+  return lastNames.length === 0 ? fullName : `${[...firstName][0]}. ${lastNames.join(' ')}`;
+}
+
+function describeRound({ isPullOff, attempt, runningOrder, nowPulling }) {
+  if (isPullOff) return formatPullOffRound(attempt);
+  return `Hook ${runningOrder.findIndex((row) => row.entryId === nowPulling.id) + 1}`;
+}
+
+function describeToBeat(toBeat, decimalCount) {
+  if (!toBeat) return { figureLabel: 'To beat', figure: '–', figureNote: 'No mark yet' };
+  const figureLabel = toBeat.fullPull ? 'To match' : 'To beat';
+  const { driverName } = toBeat.entry;
+  return {
+    figureLabel,
+    figure: formatPull(toBeat, decimalCount),
+    figureNote: abbreviateName(driverName),
+    figureSentence: `${figureLabel}: ${formatPullWithUnit(toBeat, decimalCount)} by ${driverName}`,
+  };
+}
+
+function describeNextPull(eyebrow, progress, decimalCount) {
+  const { driverName, vehicleName, exhibition } = progress.nowPulling;
+  return {
+    eyebrow,
+    title: driverName,
+    subtitle: joinDetails(vehicleName, exhibition && 'Exhibition'),
+    ...describeToBeat(progress.toBeat, decimalCount),
+  };
+}
+
+function describeLeaders({ name, status, progress }, decimalCount) {
+  const isFinal = status === 'final';
+  const leaders = progress.ranking.filter((row) => row.position === 1);
+  if (leaders.length === 0) {
+    return { eyebrow: name, title: 'No placings', subtitle: 'Nobody has a pull that counts.' };
+  }
+
+  const [{ pulls, isShared }] = leaders;
+  const [mainPull] = pulls;
+  const pullOffs = formatPullOffs(pulls, decimalCount);
+  const winnerLabel = isShared ? 'Tied for the win' : `${name} winner`;
+  const leaderLabel = isShared ? 'Tied for the lead' : 'Leader · all have pulled';
+  return {
+    eyebrow: isFinal ? winnerLabel : leaderLabel,
+    title: leaders.map(({ entry }) => entry.driverName).join(' & '),
+    subtitle: leaders.map(({ entry }) => entry.vehicleName).join(' & '),
+    icon: isFinal ? 'trophy' : undefined,
+    figureLabel: isFinal ? 'Final' : 'Unofficial',
+    figure: formatPull(mainPull, decimalCount),
+    figureNote: pullOffs,
+    figureSentence: joinPhrases(formatPullWithUnit(mainPull, decimalCount), pullOffs),
+  };
+}
+
+function describeRainOut(liveClass, { rainOutPoints }) {
+  return {
+    eyebrow: liveClass.name,
+    title: 'Rained out',
+    subtitle:
+      rainOutPoints > 0
+        ? `Entries get ${formatCount(rainOutPoints, 'rain-out point')}.`
+        : 'No points are awarded.',
+    icon: 'rainy',
+  };
+}
+
+/**
+ * The words of a class's hero card: `eyebrow` (after an optional `icon`), `title` and `subtitle`,
+ * and beside them an optional `figure` between its `figureLabel` and `figureNote`.
+ * `figureSentence` is the figure as a screen reader says it.
+ */
+export function describeHero(liveClass, season, { isIdle }) {
+  const { status, progress } = liveClass;
+  const decimalCount = season.distanceDecimalCount;
+  if (status === 'cancelled') return describeRainOut(liveClass, season);
+  if (status === 'final' || progress.isComplete) return describeLeaders(liveClass, decimalCount);
+  if (status === 'pending') return describeNextPull('First to pull', progress, decimalCount);
+
+  const eyebrow = joinDetails(isIdle ? 'Up next' : 'Now pulling', describeRound(progress));
+  return describeNextPull(eyebrow, progress, decimalCount);
+}

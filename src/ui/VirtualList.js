@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
+import { View } from 'react-native';
 
 import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
 
@@ -11,6 +12,26 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 
 const getItemId = (item) => item.id;
 
+/**
+ * Layout events are asynchronous. FlashList 2.0 throws on one whose `index` is past the end of a
+ * list that has shrunk since, so a cell drops the events of an index that it no longer has.
+ */
+function Cell({ index, onLayout, ...props }) {
+  const currentIndex = useRef(index);
+  useLayoutEffect(() => {
+    currentIndex.current = index;
+    return () => {
+      currentIndex.current = null;
+    };
+  }, [index]);
+
+  function reportLayout(event) {
+    if (currentIndex.current === index) onLayout(event);
+  }
+
+  return <View onLayout={reportLayout} {...props} />;
+}
+
 /** A screen's virtualized list, with the screen's margins. It takes FlashList's props. */
 export function VirtualList(props) {
   const paddingBottom = useBottomInset() + spacing.xxl;
@@ -21,6 +42,7 @@ export function VirtualList(props) {
   return (
     <FlashList
       keyExtractor={getItemId}
+      CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}

@@ -6,7 +6,7 @@ export * from '../../dev/seed/classEntries.js';
 export * from '../../dev/seed/derivedDocuments.js';
 export * from '../../dev/seed/documents.js';
 
-const EVENT_STATUS_BY_CLASS_STATUS = {
+export const EVENT_STATUS_BY_CLASS_STATUS = {
   pending: 'scheduled',
   pulling: 'live',
   final: 'final',

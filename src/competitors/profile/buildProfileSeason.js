@@ -47,7 +47,7 @@ function buildSummaries({ pullClass, standings, items, competitorId }) {
  *
  * - `summaries`: a standings `row` for each class, and by vehicle for each vehicle. `isOwn` is false
  *   for someone else's vehicle that the competitor drove.
- * - `upcoming`: entries that have not started, earliest first.
+ * - `upcoming`: entries at scheduled events, earliest first.
  * - `history`: all other entries, latest first, with the fields of buildPointsHistory.
  */
 export function buildProfileSeason({

@@ -2,6 +2,8 @@ import { MAIN_ATTEMPT } from '@domain/pulls';
 import { formatDistance, formatPosition, formatPullWithUnit } from '@src/format/pull';
 import { formatCount, joinDetails } from '@src/format/text';
 
+import { hasResult } from './describeHistoryItem';
+
 function describePull(pull, decimalCount) {
   const isMeasuredFullPull = pull.fullPull && !pull.disqualified && pull.distanceMilliFt !== null;
   return joinDetails(
@@ -43,8 +45,8 @@ function listTotalLines({ runningTotal, vehicleName, pulls }, { pointsBasis }) {
 function explainCount(item, { countedEventLimit }) {
   if (item.exhibition) return 'An exhibition pull takes no place or points.';
   if (item.outcome === 'scratched') return 'A scratched entry earns no points.';
-  if (item.stage === 'upcoming') return 'This class hasn’t been scored yet.';
   if (item.stage === 'notRun') return 'This class didn’t run, so there are no points.';
+  if (!hasResult(item)) return 'This class hasn’t been scored yet.';
   switch (item.countStatus) {
     case 'provisional':
       return 'Place and points can change, and count once the class is final.';

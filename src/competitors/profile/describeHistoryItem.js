@@ -13,9 +13,9 @@ const COUNT_STATUS_BADGES = {
   provisional: { label: 'Provisional', tone: 'warning', icon: 'radio' },
 };
 
-/** False for an entry whose class has not run. */
+/** False for an entry whose class has not run. A stored result has no `stage`. */
 export function hasResult({ stage }) {
-  return stage !== 'upcoming' && stage !== 'notRun';
+  return stage === undefined || stage === 'pulling';
 }
 
 function describeOutcome(item, decimalCount) {

@@ -1,0 +1,270 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { FIXED_NOW, buildClass, buildSeason } from '../../tests/support/documents';
+import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
+import { brandt, buildScoredSeason, kuehl, voss } from '../../tests/support/seasonDocuments';
+
+const OPENER = { entries: [voss(310), kuehl(300), brandt(290)] };
+const UPCOMING = { status: 'pending', entries: [] };
+const PULLING = { status: 'pulling', entries: [voss(300), kuehl()] };
+
+const PRO_STOCK = buildScoredSeason({ events: [OPENER, UPCOMING] });
+const TWO_CLASSES = {
+  ...PRO_STOCK,
+  ...buildScoredSeason({
+    pullClass: { id: 'super-farm', name: 'Super Farm', sort: 1 },
+    events: [{ entries: [{ driver: 'June Okafor', pulls: [280] }] }],
+  }),
+};
+const LAST_SEASON = buildScoredSeason({
+  season: { id: '2025', year: 2025, isCurrent: false },
+  pullClass: { id: '2025-super-farm', name: 'Super Farm', sort: 1 },
+  events: [{ event: { id: '2025-finals' }, entries: [kuehl(300), voss(290)] }],
+});
+
+function renderStandings(documents, options) {
+  return renderApp('/standings', { documents, now: FIXED_NOW, ...options });
+}
+
+function renderSeason(events, season) {
+  return renderStandings(buildScoredSeason({ events, season }));
+}
+
+async function press(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(500);
+}
+
+const getRow = (name) => screen.getByRole('button', { name });
+
+describe('the table', () => {
+  test('a row reads rank, driver, points, gap, events and wins', async () => {
+    await renderStandings(PRO_STOCK);
+
+    expect(
+      getRow('2nd, Dale Kuehl, Green Streak, 19 points, 3 behind, 1 event, 0 wins'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a row reads its movement since the previous event', async () => {
+    await renderSeason([OPENER, { entries: [brandt(300)] }]);
+
+    expect(getRow(/^1st, Wade Brandt.*up 2$/)).toBeOnTheScreen();
+  });
+
+  test('rows that no tie-break separates share a rank', async () => {
+    await renderSeason([{ entries: [voss(300), kuehl(300)] }]);
+
+    expect(screen.getAllByText('T1')).toHaveLength(2);
+  });
+
+  test('a row names the tie-break that puts it ahead', async () => {
+    await renderSeason([OPENER, { entries: [voss(290), kuehl(300)] }]);
+
+    expect(screen.getByText('Ahead on a longer pull')).toBeOnTheScreen();
+  });
+
+  test('a row opens the profile', async () => {
+    const app = await renderStandings(PRO_STOCK);
+
+    await press('button', /Dale Kuehl/);
+
+    expect(app.getPathname()).toBe('/competitors/dale-kuehl');
+  });
+
+  test('a driver followed on the profile is marked', async () => {
+    await renderStandings(PRO_STOCK);
+
+    await press('button', /Dale Kuehl/);
+    await press('button', 'Follow Dale Kuehl');
+    await press('button', 'Back');
+
+    expect(getRow(/Dale Kuehl.*following$/)).toBeOnTheScreen();
+  });
+
+  test('a new standings document updates the open table', async () => {
+    const app = await renderStandings(PRO_STOCK);
+
+    await app.writeDocuments(buildScoredSeason({ events: [OPENER, { entries: [kuehl(300)] }] }));
+
+    expect(getRow(/^1st, Dale Kuehl.*41 points/)).toBeOnTheScreen();
+  });
+});
+
+describe('a season by vehicle', () => {
+  const guest = { ...voss(300), driver: 'Tess Amundsen', vehicleOwnerId: 'marcy-voss' };
+  const events = [OPENER, { entries: [guest] }];
+
+  test('a row leads with the vehicle and names its drivers', async () => {
+    await renderSeason(events, { pointsBasis: 'vehicle' });
+
+    expect(getRow(/^1st, Red Menace, Tess Amundsen, Marcy Voss, 44 points/)).toBeOnTheScreen();
+  });
+
+  test('a row opens the profile of the owner', async () => {
+    const app = await renderSeason(events, { pointsBasis: 'vehicle' });
+
+    await press('button', /Red Menace/);
+
+    expect(app.getPathname()).toBe('/competitors/marcy-voss');
+  });
+});
+
+describe('the leader card', () => {
+  test('it shows the leader while events remain', async () => {
+    await renderStandings(PRO_STOCK);
+
+    expect(screen.getByText('Points leader · 1 of 2 events')).toBeOnTheScreen();
+  });
+
+  test('it shows the champion once the last event is final', async () => {
+    await renderSeason([OPENER]);
+
+    expect(screen.getByText('2026 champion')).toBeOnTheScreen();
+  });
+});
+
+describe('the link to projected points', () => {
+  test('it opens the Points view of Live while the class is pulling', async () => {
+    const app = await renderSeason([OPENER, PULLING]);
+
+    await press('button', 'Pulling now, see projected points');
+
+    expect(app.getSearchParams()).toEqual({
+      eventId: 'event-2',
+      classId: 'pro-stock',
+      view: 'points',
+    });
+  });
+
+  test('it is absent while the class waits at a live event', async () => {
+    await renderSeason([OPENER, { ...UPCOMING, event: { status: 'live' } }]);
+
+    expect(screen.queryByText('See projected points')).toBeNull();
+  });
+
+  test('it is offered before the class has any points', async () => {
+    await renderSeason([PULLING]);
+
+    expect(screen.getByRole('button', { name: 'See projected points' })).toBeOnTheScreen();
+  });
+});
+
+describe('choosing a class and season', () => {
+  test('a chip shows the standings of its class', async () => {
+    await renderStandings(TWO_CLASSES);
+
+    await press('tab', 'Super Farm');
+
+    expect(getRow(/June Okafor/)).toBeOnTheScreen();
+  });
+
+  test('the class sheet shows the standings of the chosen class', async () => {
+    const classes = [2, 3, 4, 5, 6].map((sort) => buildClass({ id: `class-${sort}`, sort }));
+    await renderStandings(Object.assign({}, TWO_CLASSES, ...classes));
+
+    await press('button', 'Choose a class');
+    await press('radio', 'Super Farm');
+
+    expect(getRow(/June Okafor/)).toBeOnTheScreen();
+  });
+
+  test('the chosen class is remembered after a restart', async () => {
+    const app = await renderStandings(TWO_CLASSES);
+    await press('tab', 'Super Farm');
+    app.unmount();
+
+    await renderStandings(TWO_CLASSES);
+
+    expect(screen.getByRole('tab', { name: 'Super Farm' })).toBeSelected();
+  });
+
+  test('the season picker shows the standings of another season', async () => {
+    await renderStandings({ ...PRO_STOCK, ...LAST_SEASON });
+
+    await press('button', 'Season 2026');
+    await press('radio', /^2025/);
+
+    expect(getRow(/^1st, Dale Kuehl/)).toBeOnTheScreen();
+  });
+
+  test('another season opens on the class of the same name', async () => {
+    const firstClass = buildClass({ id: '2025-pro-stock', seasonId: '2025' });
+    await renderStandings({ ...TWO_CLASSES, ...LAST_SEASON, ...firstClass });
+    await press('tab', 'Super Farm');
+
+    await press('button', 'Season 2026');
+    await press('radio', /^2025/);
+
+    expect(screen.getByRole('tab', { name: 'Super Farm' })).toBeSelected();
+  });
+});
+
+describe('states', () => {
+  test('a class without results has no points yet', async () => {
+    await renderStandings({ ...buildSeason(), ...buildClass() });
+
+    expect(screen.getByText('No points yet this season')).toBeOnTheScreen();
+  });
+
+  test('a season without classes has no points yet', async () => {
+    await renderStandings(buildSeason());
+
+    expect(screen.getByText('No points yet this season')).toBeOnTheScreen();
+  });
+
+  test('a skeleton shows until the server answers', async () => {
+    await renderStandings(PRO_STOCK, { serverState: 'silent' });
+
+    expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+  });
+
+  test('"Try again" loads the table after an error', async () => {
+    const app = await renderStandings(PRO_STOCK, { serverState: 'failing' });
+    app.database.setServerState('answering');
+
+    await press('button', 'Try again');
+
+    expect(getRow(/Marcy Voss/)).toBeOnTheScreen();
+  });
+
+  test('an offline start shows the saved table', async () => {
+    const app = await renderStandings(PRO_STOCK);
+    await advanceTime(1000);
+    app.unmount();
+
+    await renderStandings({}, { isOnline: false });
+
+    expect(screen.getByText('Showing saved data')).toBeOnTheScreen();
+    expect(getRow(/Marcy Voss/)).toBeOnTheScreen();
+  });
+});
+
+describe('How points work', () => {
+  test('it lists the table of the selected season', async () => {
+    await renderSeason([OPENER], { pointsTable: [50, 40] });
+
+    await press('button', /^How points work/);
+
+    expect(screen.getByLabelText('2nd place, 40 points')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [{ showUpPoints: 15 }, '15 points for showing up'],
+    [{ showUpPoints: 0 }, 'Every point comes from where you finish.'],
+    [{ pointsBasis: 'vehicle' }, 'Points go to the vehicle'],
+    [{ countedEventLimit: 6 }, 'Best 6 events count'],
+    [{ rainOutPoints: 5 }, '5 points for a rain-out'],
+    [{ distanceDecimalCount: 3 }, /thousandth of a foot/],
+  ])('it explains %j', async (options, expectedText) => {
+    await renderApp('/points/season', { documents: buildSeason(options) });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('an unknown season is not found', async () => {
+    await renderApp('/points/unknown', { documents: buildSeason() });
+
+    expect(screen.getByText('Season not found')).toBeOnTheScreen();
+  });
+});

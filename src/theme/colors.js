@@ -23,6 +23,8 @@ export const lightColors = {
   background: '#f8fafc',
   surface: '#ffffff',
   mutedSurface: '#f1f5f9',
+  // A keypad's keys need more contrast than a muted surface gives in sunlight.
+  key: '#e2e8f0',
   text: '#111827',
   secondaryText: '#4b5563',
   border: '#e5e7eb',
@@ -35,7 +37,7 @@ export const lightColors = {
   warningTint: '#ffedd5',
   info: '#1d4ed8',
   infoTint: '#dbeafe',
-  star: '#ca8a04',
+  star: '#b97d04',
 };
 
 export const darkColors = {
@@ -43,6 +45,7 @@ export const darkColors = {
   background: '#0b0f13',
   surface: '#121820',
   mutedSurface: '#1a2230',
+  key: '#1f2937',
   text: '#e5e7eb',
   secondaryText: '#9ca3af',
   border: '#1f2937',

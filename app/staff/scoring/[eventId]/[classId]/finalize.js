@@ -1,0 +1,1 @@
+export { FinalizeScreen as default } from '@src/scoring/finalize/FinalizeScreen';

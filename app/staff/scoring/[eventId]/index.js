@@ -1,0 +1,1 @@
+export { ScoringEventScreen as default } from '@src/scoring/events/ScoringEventScreen';

@@ -1,0 +1,1 @@
+export { ScoringLayout as default } from '@src/scoring/ScoringLayout';

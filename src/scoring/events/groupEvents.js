@@ -1,0 +1,20 @@
+import { overlayEvent } from '@src/data/uploadQueue/overlay';
+
+/**
+ * The picker's non-empty sections. `events` are in date order, and one whose start is among
+ * `queuedOperations` is already live on this phone.
+ */
+export function groupEvents(events, queuedOperations) {
+  const shownEvents = events.map((event) =>
+    overlayEvent(
+      { data: event },
+      queuedOperations.filter(({ eventId }) => eventId === event.id),
+    ),
+  );
+  const listEvents = (...statuses) => shownEvents.filter(({ status }) => statuses.includes(status));
+  return [
+    { title: 'Live now', events: listEvents('live') },
+    { title: 'Coming up', events: listEvents('scheduled') },
+    { title: 'Past events, for corrections', events: listEvents('final', 'cancelled').reverse() },
+  ].filter((section) => section.events.length > 0);
+}

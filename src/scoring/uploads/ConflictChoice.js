@@ -1,0 +1,28 @@
+import { RowGroup } from '@src/ui/Card';
+import { ListRow } from '@src/ui/ListRow';
+
+import { describeHookValues } from '../describeHook';
+import { useStaffName } from '../useStaffName';
+
+/** Both values of a conflicting hook. `onChoose` receives 'local' or 'server'. */
+export function ConflictChoice({ problem: { localValues, serverHook }, decimalCount, onChoose }) {
+  const getStaffName = useStaffName();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="phone-portrait-outline"
+        title={`Keep ${describeHookValues(localValues, decimalCount)}`}
+        subtitle="Entered on this phone"
+        hasChevron
+        onPress={() => onChoose('local')}
+      />
+      <ListRow
+        icon="cloud-done-outline"
+        title={`Keep ${describeHookValues(serverHook, decimalCount)}`}
+        subtitle={`Saved by ${getStaffName(serverHook.recordedBy)}`}
+        hasChevron
+        onPress={() => onChoose('server')}
+      />
+    </RowGroup>
+  );
+}

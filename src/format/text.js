@@ -38,3 +38,8 @@ export function formatInitials(name) {
 export function joinLines(...lines) {
   return lines.filter(Boolean).join('\n');
 }
+
+/** "tractor" is "Tractor". */
+export function capitalize(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}

@@ -29,8 +29,8 @@ export default defineConfig([
   {
     settings: {
       'import/resolver': { typescript: { project: 'jsconfig.json' } },
-      // Its type declarations omit getReactNativePersistence, which the React Native build exports.
-      'import/ignore': ['firebase/auth'],
+      // The plugin cannot parse React Native's Flow, and Auth's types omit getReactNativePersistence.
+      'import/ignore': ['firebase/auth', 'node_modules/@?react-native'],
     },
     rules: {
       eqeqeq: 'error',

@@ -47,13 +47,13 @@ export function TabScreen({ title, subtitle, actions, children }) {
 }
 
 /** A screen pushed above the tabs, with a back button. */
-export function StackScreen({ title, actions, children }) {
+export function StackScreen({ title, actions, onBack = goBack, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.stackHeader}>
-        <IconButton icon="chevron-back" label="Back" onPress={goBack} />
+        <IconButton icon="chevron-back" label="Back" onPress={onBack} />
         <Text role="heading" variant="header" numberOfLines={2} style={styles.titles}>
           {title}
         </Text>

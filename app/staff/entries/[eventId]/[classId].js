@@ -1,0 +1,1 @@
+export { ClassEntriesScreen as default } from '@src/staff/entries/ClassEntriesScreen';

@@ -1,0 +1,1 @@
+export { EventEntriesScreen as default } from '@src/staff/entries/EventEntriesScreen';

@@ -1,0 +1,53 @@
+import { getFullName } from '@domain/competitorNames';
+
+/** A late entry goes last. */
+export function getNextHookOrder(entries) {
+  return Math.max(0, ...entries.map((entry) => entry.hookOrder)) + 1;
+}
+
+/** An entry document without its `ownerUid`. `competitor` need not own `vehicle`. */
+export function buildEntry({ id, event, pullClass, competitor, vehicle, hookOrder, exhibition }) {
+  return {
+    id,
+    eventId: event.id,
+    classId: pullClass.id,
+    competitorId: competitor.id,
+    driverName: getFullName(competitor),
+    vehicleId: vehicle.id,
+    vehicleName: vehicle.name,
+    vehicleOwnerId: vehicle.competitorId,
+    hookOrder,
+    exhibition,
+    scratched: false,
+  };
+}
+
+/** The names of the `vehicles` that would be in the class twice once they join `entries`. */
+export function findRepeatedVehicleNames(entries, vehicles) {
+  const vehicleIds = [...entries.map((entry) => entry.vehicleId), ...vehicles.map(({ id }) => id)];
+  const isRepeated = ({ id }) => vehicleIds.indexOf(id) !== vehicleIds.lastIndexOf(id);
+  return [...new Set(vehicles.filter(isRepeated).map((vehicle) => vehicle.name))];
+}
+
+/** The updates that number `orderedEntries` from 1. Entries that keep their number are left out. */
+export function buildOrderChanges(orderedEntries) {
+  return orderedEntries.flatMap((entry, index) =>
+    entry.hookOrder === index + 1 ? [] : { entryId: entry.id, hookOrder: index + 1 },
+  );
+}
+
+export function moveEntry(entries, entry, targetIndex) {
+  const otherEntries = entries.filter(({ id }) => id !== entry.id);
+  return [...otherEntries.slice(0, targetIndex), entry, ...otherEntries.slice(targetIndex)];
+}
+
+/** A random running order. Entries that have pulled stay first, in their order. */
+export function drawOrder(entries, pulledEntryIds) {
+  const pulledEntries = entries.filter((entry) => pulledEntryIds.has(entry.id));
+  const drawnEntries = entries
+    .filter((entry) => !pulledEntryIds.has(entry.id))
+    .map((entry) => ({ entry, sortKey: Math.random() }))
+    .sort((a, b) => a.sortKey - b.sortKey)
+    .map(({ entry }) => entry);
+  return [...pulledEntries, ...drawnEntries];
+}

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { formatInitials } from '@src/format/text';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { spacing } from '@src/theme/metrics';
-import { HeroCard } from '@src/ui/HeroCard';
 import { Text } from '@src/ui/Text';
 
 const LARGE_MONOGRAM_HEIGHT = 100;
@@ -28,11 +27,11 @@ export function SponsorLogo({ sponsor: { name, logoUrl }, height }) {
         />
       )}
       {loadedUrl !== logoUrl && (
-        <HeroCard style={styles.monogram}>
-          <Text variant={height < LARGE_MONOGRAM_HEIGHT ? 'heading' : 'figureLarge'} color="onHero">
+        <View style={styles.monogram}>
+          <Text variant={height < LARGE_MONOGRAM_HEIGHT ? 'heading' : 'figureLarge'} color="accent">
             {formatInitials(name)}
           </Text>
-        </HeroCard>
+        </View>
       )}
     </View>
   );
@@ -46,7 +45,6 @@ const useStyles = createThemedStyles((colors) => ({
     inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: 0,
-    borderRadius: 0,
+    backgroundColor: colors.mutedSurface,
   },
 }));

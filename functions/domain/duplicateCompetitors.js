@@ -1,9 +1,9 @@
-/** Drops case, accents, punctuation and doubled letters: "O’Connell" and "Oconnel" are equal. */
+import { normalizeText } from './normalizeText.js';
+
+/** Also drops spaces and doubled letters, so that "Mc Connell" equals "McConnel". */
 function normalizeName(name) {
-  return name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\s.,'‘’-]/g, '')
+  return normalizeText(name)
+    .replace(/ /g, '')
     .replace(/(.)\1+/g, '$1');
 }
 

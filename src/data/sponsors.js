@@ -1,6 +1,7 @@
 import { SPONSOR_TIERS } from '@domain/enums';
 
 import { compareByName, compareBySort } from './comparators';
+import { encodeId } from './live/source';
 import { useLiveQuery } from './live/useLiveQuery';
 
 function compareSponsors(a, b) {
@@ -10,4 +11,8 @@ function compareSponsors(a, b) {
 
 export function useSponsors() {
   return useLiveQuery({ path: 'sponsors' }, { compare: compareSponsors });
+}
+
+export function useSponsor(sponsorId) {
+  return useLiveQuery(sponsorId && { path: `sponsors/${encodeId(sponsorId)}` });
 }

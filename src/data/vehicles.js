@@ -1,4 +1,5 @@
 import { compareByName } from './comparators';
+import { encodeId } from './live/source';
 import { useLiveQuery } from './live/useLiveQuery';
 
 export function useVehicles(options) {
@@ -8,4 +9,8 @@ export function useVehicles(options) {
 export function useCompetitorVehicles(competitorId) {
   const source = competitorId && { path: 'vehicles', filters: { competitorId } };
   return useLiveQuery(source, { compare: compareByName });
+}
+
+export function useVehicle(vehicleId) {
+  return useLiveQuery(vehicleId && { path: `vehicles/${encodeId(vehicleId)}` });
 }

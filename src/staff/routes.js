@@ -15,6 +15,11 @@ export function openNewRecord(collectionId, params) {
   openRecord(collectionId, NEW_RECORD_ID, params);
 }
 
+/** Replaces the open event form, so that saving the copy returns to the list. */
+export function openEventCopy(sourceEventId) {
+  router.replace({ pathname: '/staff/events/[id]', params: { id: NEW_RECORD_ID, sourceEventId } });
+}
+
 export function openEntries(eventId) {
   router.push({ pathname: '/staff/entries/[eventId]', params: { eventId } });
 }

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '@src/format/dateTime';
-import { joinDetails, joinPhrases } from '@src/format/text';
+import { joinDetails } from '@src/format/text';
+import { formatCity } from '@src/schedule/eventText';
 import { spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
 import { HeroCard } from '@src/ui/HeroCard';
@@ -19,7 +20,7 @@ export function NextEventCard({ event }) {
         {event.name}
       </Text>
       <Text color="onHeroSecondary">
-        {joinDetails(formatDate(event.date, 'short'), joinPhrases(event.city, event.state))}
+        {joinDetails(formatDate(event.date, 'short'), formatCity(event))}
       </Text>
       <View style={styles.actions}>
         <Button

@@ -3,6 +3,7 @@ import { useSeasonClasses } from '@src/data/classes';
 import { useHasCompetitors } from '@src/data/competitors';
 import { useSeasonEvents } from '@src/data/events';
 import { combineQueries } from '@src/data/live/useLiveQuery';
+import { findLiveOrNextEvent } from '@src/schedule/eventTiming';
 import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
 import { RowGroup } from '@src/ui/Card';
 import { ListRow } from '@src/ui/ListRow';
@@ -10,6 +11,7 @@ import { Notice } from '@src/ui/Notice';
 import { StackScreen } from '@src/ui/Screen';
 import { ScrollContent } from '@src/ui/ScrollContent';
 import { SectionHeader } from '@src/ui/SectionHeader';
+import { useNow } from '@src/ui/useNow';
 
 import { openRecordList } from '../routes';
 import { SeasonRow } from '../seasons/SeasonRow';
@@ -19,6 +21,7 @@ import { ScoringRow } from './ScoringRow';
 import { SetupChecklist, getSetupSteps } from './SetupChecklist';
 
 const RECENT_SEASON_COUNT = 3;
+const CLOCK_INTERVAL_MS = 60000;
 
 const RECORD_LISTS = [
   { id: 'events', icon: 'calendar-outline', title: 'Events', detail: 'Dates, prices and entries' },
@@ -30,6 +33,7 @@ const RECORD_LISTS = [
 
 /** The checklist until the season is set up, and then its live or next event. */
 function SeasonSummary({ seasonsQuery, season }) {
+  const nowMs = useNow(CLOCK_INTERVAL_MS);
   const classesQuery = useSeasonClasses(season?.id);
   const eventsQuery = useSeasonEvents(season?.id);
   const competitorsQuery = useHasCompetitors();
@@ -48,9 +52,7 @@ function SeasonSummary({ seasonsQuery, season }) {
   });
   if (!steps.every((step) => step.isDone)) return <SetupChecklist steps={steps} />;
 
-  const nextEvent =
-    events.find((event) => event.status === 'live') ??
-    events.find((event) => event.status === 'scheduled');
+  const nextEvent = findLiveOrNextEvent(events, nowMs);
   return nextEvent ? <NextEventCard event={nextEvent} /> : null;
 }
 

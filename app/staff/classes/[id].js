@@ -1,0 +1,1 @@
+export { ClassFormScreen as default } from '@src/staff/classes/ClassFormScreen';

@@ -1,0 +1,1 @@
+export { ClassListScreen as default } from '@src/staff/classes/ClassListScreen';

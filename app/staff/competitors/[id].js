@@ -1,0 +1,1 @@
+export { CompetitorFormScreen as default } from '@src/staff/competitors/CompetitorFormScreen';

@@ -1,0 +1,1 @@
+export { CompetitorListScreen as default } from '@src/staff/competitors/CompetitorListScreen';

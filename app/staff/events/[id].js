@@ -1,0 +1,1 @@
+export { EventFormScreen as default } from '@src/staff/events/EventFormScreen';

@@ -1,0 +1,1 @@
+export { SeasonFormScreen as default } from '@src/staff/seasons/SeasonFormScreen';

@@ -1,0 +1,1 @@
+export { SeasonListScreen as default } from '@src/staff/seasons/SeasonListScreen';

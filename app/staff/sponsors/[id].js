@@ -1,0 +1,1 @@
+export { SponsorFormScreen as default } from '@src/staff/sponsors/SponsorFormScreen';

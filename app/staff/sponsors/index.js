@@ -1,0 +1,1 @@
+export { SponsorListScreen as default } from '@src/staff/sponsors/SponsorListScreen';

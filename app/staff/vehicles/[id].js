@@ -1,0 +1,1 @@
+export { VehicleFormScreen as default } from '@src/staff/vehicles/VehicleFormScreen';

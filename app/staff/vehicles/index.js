@@ -1,0 +1,1 @@
+export { VehicleListScreen as default } from '@src/staff/vehicles/VehicleListScreen';

@@ -1,0 +1,76 @@
+import { classSchema } from '@domain/schemas/classSchema';
+import { usePullClass, useSeasonClasses } from '@src/data/classes';
+import { combineQueries } from '@src/data/live/useLiveQuery';
+import { saveClass } from '@src/data/writes/records';
+import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
+
+import { FormTextField } from '../fields/FormTextField';
+import { SeasonField } from '../fields/SeasonField';
+import { SortField, getNextSort } from '../fields/SortField';
+import { VehicleTypeField } from '../fields/VehicleTypeField';
+import { DeleteButton } from '../form/DeleteButton';
+import { RecordForm } from '../form/RecordForm';
+import { RecordFormScreen } from '../form/RecordFormScreen';
+import { useEditedRecord, useRouteRecordId } from '../form/useEditedRecord';
+import { SeasonRequiredState } from '../seasons/SeasonRequiredState';
+
+function getClassValues({ seasonId, name = '', vehicleType = 'tractor', weightLimitLb, sort }) {
+  return {
+    seasonId,
+    name,
+    vehicleType,
+    weightLimitLb: weightLimitLb?.toLocaleString('en-US') ?? '',
+    sort: String(sort),
+  };
+}
+
+function ClassForm({ edited, seasons, season }) {
+  const pullClass = edited.record;
+  const { data: classes = [] } = useSeasonClasses(edited.isNew && season.id);
+  const values = getClassValues(pullClass ?? { seasonId: season.id, sort: getNextSort(classes) });
+
+  return (
+    <RecordForm
+      recordType="class"
+      edited={edited}
+      schema={classSchema}
+      values={values}
+      save={saveClass}
+    >
+      <FormTextField name="name" label="Name" />
+      <SeasonField seasons={seasons} isLocked={!edited.isNew} />
+      <VehicleTypeField />
+      <FormTextField
+        name="weightLimitLb"
+        label="Weight limit (lb)"
+        placeholder="No limit"
+        inputMode="numeric"
+      />
+      <SortField hint="Classes with a lower number come first in Standings." />
+      {pullClass && (
+        <DeleteButton name={pullClass.name} message="It is removed from every event." />
+      )}
+    </RecordForm>
+  );
+}
+
+export function ClassFormScreen() {
+  const classQuery = usePullClass(useRouteRecordId());
+  const { seasonsQuery, seasons, season } = useSelectedSeason();
+  const edited = useEditedRecord(classQuery.data);
+  return (
+    <RecordFormScreen
+      recordType="class"
+      edited={edited}
+      query={combineQueries(classQuery, seasonsQuery)}
+    >
+      {() =>
+        season ? (
+          <ClassForm edited={edited} seasons={seasons} season={season} />
+        ) : (
+          <SeasonRequiredState />
+        )
+      }
+    </RecordFormScreen>
+  );
+}

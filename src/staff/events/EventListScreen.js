@@ -1,0 +1,74 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useSeasonEvents } from '@src/data/events';
+import { formatDate } from '@src/format/dateTime';
+import { joinPhrases } from '@src/format/text';
+import { DateBlock } from '@src/schedule/DateBlock';
+import { formatCity } from '@src/schedule/eventText';
+import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
+import { spacing } from '@src/theme/metrics';
+import { ListRow } from '@src/ui/ListRow';
+import { EVENT_STATUSES, EventStatusBadge } from '@src/ui/StatusBadge';
+import { Text } from '@src/ui/Text';
+
+import { SeasonRecordListScreen } from '../list/SeasonRecordListScreen';
+import { openNewRecord, openRecord } from '../routes';
+
+const EMPTY_STATE = {
+  icon: 'calendar-outline',
+  title: 'No events yet',
+  message: 'Fans see an event in Schedule as soon as you save it.',
+};
+
+const getSearchTexts = (event) => [event.name, event.venueName, event.city];
+
+function EventRow({ record: event }) {
+  return (
+    <ListRow
+      leading={<DateBlock date={event.date} hasMonth />}
+      title={event.name}
+      label={joinPhrases(
+        event.name,
+        formatDate(event.date, 'long'),
+        formatCity(event),
+        EVENT_STATUSES[event.status].label,
+      )}
+      footer={
+        <View style={styles.details}>
+          <EventStatusBadge status={event.status} />
+          <Text variant="secondary" color="secondaryText">
+            {formatCity(event)}
+          </Text>
+        </View>
+      }
+      hasChevron
+      onPress={() => openRecord('events', event.id)}
+    />
+  );
+}
+
+export function EventListScreen() {
+  const selection = useSelectedSeason();
+  const seasonId = selection.season?.id;
+  return (
+    <SeasonRecordListScreen
+      title="Events"
+      selection={selection}
+      query={useSeasonEvents(seasonId)}
+      getSearchTexts={getSearchTexts}
+      Row={EventRow}
+      emptyState={EMPTY_STATE}
+      newAction={{ title: 'New event', onPress: () => openNewRecord('events', { seasonId }) }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+});

@@ -1,0 +1,35 @@
+import { useFormState } from 'react-hook-form';
+
+import { useConnection } from '@src/data/connection/useConnection';
+import { getErrorMessage } from '@src/data/errorMessages';
+import { Button } from '@src/ui/Button';
+import { Notice } from '@src/ui/Notice';
+
+function SaveNotice({ error }) {
+  const { isOnline } = useConnection();
+  const { errors } = useFormState();
+  if (Object.keys(errors).length > 0) {
+    return <Notice tone="accent" icon="alert-circle" message="Fix the marked fields to save." />;
+  }
+  if (!isOnline) {
+    const message = 'No connection. Keep this open and save when you’re back online.';
+    return <Notice tone="warning" icon="cloud-offline" message={message} />;
+  }
+  if (!error) return null;
+  return (
+    <Notice
+      tone="accent"
+      icon="alert-circle"
+      message={`Couldn’t save. ${getErrorMessage(error)}`}
+    />
+  );
+}
+
+export function SaveAction({ title, error, isSaving, onPress }) {
+  return (
+    <>
+      <SaveNotice error={error} />
+      <Button title={title} isBusy={isSaving} onPress={onPress} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { compareByLastName } from '@domain/competitorNames';
+import { vehicleSchema } from '@domain/schemas/vehicleSchema';
+import { useCompetitors } from '@src/data/competitors';
+import { combineQueries } from '@src/data/live/useLiveQuery';
+import { useVehicle } from '@src/data/vehicles';
+import { saveVehicle } from '@src/data/writes/records';
+import { EmptyState } from '@src/ui/EmptyState';
+
+import { FormTextField } from '../fields/FormTextField';
+import { VehicleTypeField } from '../fields/VehicleTypeField';
+import { DeleteButton } from '../form/DeleteButton';
+import { RecordForm } from '../form/RecordForm';
+import { RecordFormScreen } from '../form/RecordFormScreen';
+import { useEditedRecord, useRouteRecordId } from '../form/useEditedRecord';
+import { openNewRecord } from '../routes';
+import { OwnerField } from './OwnerField';
+
+function getVehicleValues({ competitorId = '', name = '', vehicleType = 'tractor' }) {
+  return { competitorId, name, vehicleType };
+}
+
+function VehicleForm({ edited, competitors }) {
+  const vehicle = edited.record;
+  const { competitorId } = useLocalSearchParams();
+  const linkedOwner = competitors.find(({ id }) => id === competitorId);
+
+  if (edited.isNew && competitors.length === 0) {
+    return (
+      <EmptyState
+        icon="people-outline"
+        title="No competitors yet"
+        message="Every vehicle has an owner, so add a competitor first."
+        action={{ title: 'New competitor', onPress: () => openNewRecord('competitors') }}
+      />
+    );
+  }
+  return (
+    <RecordForm
+      recordType="vehicle"
+      edited={edited}
+      schema={vehicleSchema}
+      values={getVehicleValues(vehicle ?? { competitorId: linkedOwner?.id })}
+      save={saveVehicle}
+    >
+      <OwnerField competitors={competitors} isLocked={!edited.isNew} />
+      <FormTextField name="name" label="Name" />
+      <VehicleTypeField />
+      {vehicle && <DeleteButton name={vehicle.name} message="It leaves its owner’s profile." />}
+    </RecordForm>
+  );
+}
+
+export function VehicleFormScreen() {
+  const vehicleQuery = useVehicle(useRouteRecordId());
+  const competitorsQuery = useCompetitors({ compare: compareByLastName });
+  const edited = useEditedRecord(vehicleQuery.data);
+  return (
+    <RecordFormScreen
+      recordType="vehicle"
+      edited={edited}
+      query={combineQueries(vehicleQuery, competitorsQuery)}
+    >
+      {() => <VehicleForm edited={edited} competitors={competitorsQuery.data} />}
+    </RecordFormScreen>
+  );
+}

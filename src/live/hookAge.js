@@ -3,12 +3,18 @@ import { formatCount } from '@src/format/text';
 const MINUTE_MS = 60000;
 
 /** A class with no hook for this long is on a break, so nobody is "Now pulling". */
-export const IDLE_AFTER_MS = 10 * MINUTE_MS;
+const IDLE_AFTER_MS = 10 * MINUTE_MS;
 
-/** Epoch milliseconds of the latest hook that is not voided, or null. */
+/** The hook that was saved last and is not voided, or undefined. */
+export function findLastHook(hooks) {
+  return hooks
+    .filter((hook) => !hook.voided)
+    .sort((first, second) => second.recordedAt - first.recordedAt)[0];
+}
+
+/** Epoch milliseconds, or null without a hook. */
 export function getLastHookAt(hooks) {
-  const times = hooks.filter((hook) => !hook.voided).map((hook) => hook.recordedAt);
-  return times.length > 0 ? Math.max(...times) : null;
+  return findLastHook(hooks)?.recordedAt ?? null;
 }
 
 export function isClassIdle({ lastHookAt }, nowMs) {

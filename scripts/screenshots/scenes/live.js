@@ -25,7 +25,7 @@ async function scrollList(page) {
   await page.mouse.wheel(0, 240);
 }
 
-const liveEventEnded = { [`events/${LIVE_EVENT_ID}`]: { status: 'final' } };
+const liveEventCancelled = { [`events/${LIVE_EVENT_ID}`]: { status: 'cancelled' } };
 const scheduledEventsCancelled = Object.fromEntries(
   listDocuments(SEED_DOCUMENTS, 'events')
     .filter(({ status }) => status === 'scheduled')
@@ -95,11 +95,11 @@ export const scenes = [
     documents: updateSeed({ [`events/${NEXT_EVENT_ID}`]: { status: 'live' } }),
     steps: (page) => page.getByRole('button', { name: '2 events are live' }).click(),
   },
-  { name: 'live-countdown', path: '/', documents: updateSeed(liveEventEnded) },
+  { name: 'live-countdown', path: '/', documents: updateSeed(liveEventCancelled) },
   {
     name: 'live-countdown-saved',
     path: '/',
-    documents: updateSeed(liveEventEnded),
+    documents: updateSeed(liveEventCancelled),
     state: 'saved',
   },
   {
@@ -110,7 +110,7 @@ export const scenes = [
   {
     name: 'live-season-over',
     path: '/',
-    documents: updateSeed({ ...liveEventEnded, ...scheduledEventsCancelled }),
+    documents: updateSeed({ ...liveEventCancelled, ...scheduledEventsCancelled }),
   },
   { name: 'live-pull-off', path: '/?view=leaderboard', documents: pullOff },
   { name: 'live-long-names', path: '/', documents: longNames },

@@ -54,13 +54,15 @@ export function Track({ pulls, flaggedPull, lengthFt }) {
   return (
     <View style={styles.track}>
       <View style={styles.lane}>
-        <Ticks lengthFt={lengthFt} />
-        {pulls
-          .filter((pull) => !pull.disqualified)
-          .map((pull) => (
-            <Marker key={pull.entry.id} percent={getTrackPercent(pull, lengthFt)} />
-          ))}
-        {flaggedPull && <Flag percent={getTrackPercent(flaggedPull, lengthFt)} />}
+        <View style={styles.scale}>
+          <Ticks lengthFt={lengthFt} />
+          {pulls
+            .filter((pull) => !pull.disqualified)
+            .map((pull) => (
+              <Marker key={pull.entry.id} percent={getTrackPercent(pull, lengthFt)} />
+            ))}
+          {flaggedPull && <Flag percent={getTrackPercent(flaggedPull, lengthFt)} />}
+        </View>
       </View>
       <Text variant="caption" color="onHeroSecondary" allowFontScaling={false}>
         0 ft
@@ -72,6 +74,8 @@ export function Track({ pulls, flaggedPull, lengthFt }) {
 const useStyles = createThemedStyles((colors) => ({
   track: { gap: spacing.xs, marginTop: spacing.lg },
   lane: { height: LANE_HEIGHT, borderRadius: 5, backgroundColor: colors.heroOverlay },
+  // A full pull's flag stays inside the card.
+  scale: { flex: 1, marginRight: spacing.md },
   tick: {
     position: 'absolute',
     width: 1,

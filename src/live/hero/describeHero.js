@@ -1,6 +1,7 @@
 import { formatPull, formatPullOffs, formatPullWithUnit } from '@src/format/pull';
-import { formatCount, joinDetails, joinPhrases } from '@src/format/text';
+import { formatCount, formatOrdinal, joinDetails, joinPhrases } from '@src/format/text';
 
+import { findLastHook } from '../hookAge';
 import { formatPullOffRound } from '../liveClasses';
 
 /** "Ike de Boer" is "I. de Boer". */
@@ -72,18 +73,37 @@ function describeRainOut(liveClass, { rainOutPoints }) {
   };
 }
 
+/** In a long class, the row of the last hook is often off the screen. */
+function describeLastHook({ hooks, progress }, decimalCount) {
+  const hook = findLastHook(hooks);
+  const row = hook && progress.ranking.find(({ entryId }) => entryId === hook.entryId);
+  if (!row) return { text: 'Waiting for the first hook', result: '' };
+  const { entry, position, isShared } = row;
+  return {
+    text: `Last hook: ${entry.driverName}`,
+    result: joinDetails(
+      formatPullWithUnit(hook, decimalCount),
+      position && (isShared ? `T${position}` : formatOrdinal(position)),
+      entry.exhibition && 'Exhibition',
+    ),
+  };
+}
+
 /**
  * The words of a class's hero card: `eyebrow` (after an optional `icon`), `title` and `subtitle`,
  * and beside them an optional `figure` between its `figureLabel` and `figureNote`.
- * `figureSentence` is the figure as a screen reader says it.
+ * `figureSentence` is the figure as a screen reader says it. A pulling class has a `lastHook`.
  */
 export function describeHero(liveClass, season, { isIdle }) {
   const { status, progress } = liveClass;
   const decimalCount = season.distanceDecimalCount;
   if (status === 'cancelled') return describeRainOut(liveClass, season);
-  if (status === 'final' || progress.isComplete) return describeLeaders(liveClass, decimalCount);
+  if (status === 'final') return describeLeaders(liveClass, decimalCount);
+
+  const lastHook = status === 'pulling' ? describeLastHook(liveClass, decimalCount) : null;
+  if (progress.isComplete) return { ...describeLeaders(liveClass, decimalCount), lastHook };
   if (status === 'pending') return describeNextPull('First to pull', progress, decimalCount);
 
   const eyebrow = joinDetails(isIdle ? 'Up next' : 'Now pulling', describeRound(progress));
-  return describeNextPull(eyebrow, progress, decimalCount);
+  return { ...describeNextPull(eyebrow, progress, decimalCount), lastHook };
 }

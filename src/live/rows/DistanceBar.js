@@ -21,7 +21,7 @@ export const DistanceBar = memo(function DistanceBar({ percent, isLeader, style 
 });
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { position: 'absolute', bottom: 7, pointerEvents: 'none' },
+  track: { position: 'absolute', bottom: 5, pointerEvents: 'none' },
   bar: { height: 3, borderRadius: radii.round, backgroundColor: colors.strongBorder, opacity: 0.5 },
-  leaderBar: { backgroundColor: colors.star, opacity: 1 },
+  leaderBar: { backgroundColor: colors.first, opacity: 1 },
 }));

@@ -76,7 +76,7 @@ const LEADING_MARGINS = 22;
 
 const styles = StyleSheet.create({
   // Tall enough for a figure, its note and the bar, so that a new hook moves no other row.
-  row: { minHeight: 63, paddingTop: 6, paddingBottom: spacing.md },
+  row: { minHeight: 64, paddingVertical: 9 },
   hookNumber: { minWidth: HOOK_NUMBER_WIDTH },
   badge: { maxWidth: '45%' },
   stackedResult: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },

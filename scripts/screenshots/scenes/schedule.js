@@ -12,7 +12,7 @@ const LIVE_EVENT_PATH = '/events/2026-prairie-thunder-nationals';
 const LONG_NAME_DOCUMENTS = {
   ...buildSeason(),
   ...buildClass({ name: 'Light Limited Super Stock Diesel Tractor' }),
-  ...buildEventClass({ status: 'cancelled' }),
+  ...buildEventClass(),
   ...buildEvent({
     id: 'past',
     name: 'Upper Mississippi Valley Summer Showdown',

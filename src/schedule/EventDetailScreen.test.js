@@ -1,0 +1,297 @@
+import Constants from 'expo-constants';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Linking, Platform, Share } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
+
+import {
+  FIXED_NOW,
+  buildAdmissionPrice,
+  buildEvent,
+  buildScoredClass,
+  buildSeason,
+} from '../../tests/support/documents';
+import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
+import { getGoogleVenueMap } from '../services/GoogleVenueMap';
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { ...jest.requireActual('expo-constants').default, expoConfig: { scheme: 'drawbar' } },
+}));
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  default: 'MapView',
+  Marker: 'Marker',
+  PROVIDER_GOOGLE: 'google',
+}));
+
+const EVENT_DOCUMENTS = { ...buildSeason(), ...buildEvent() };
+const ENTRIES = [
+  { driver: 'Rosa Muñoz', vehicle: 'La Bestia' },
+  { driver: 'Dale Kuehl', vehicle: 'Green Streak', exhibition: true },
+  { driver: 'Ike de Boer', vehicle: 'Dutch Courage', scratched: true },
+];
+
+function renderEvent(documents, options) {
+  return renderApp('/events/event', {
+    documents: { ...EVENT_DOCUMENTS, ...documents },
+    now: FIXED_NOW,
+    ...options,
+  });
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('details', () => {
+  test('both times carry the event’s zone', async () => {
+    await renderEvent();
+
+    expect(screen.getByLabelText('Gates open · CDT: 5:00 PM')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Start · CDT: 7:00 PM')).toBeOnTheScreen();
+  });
+
+  test('every price is listed in the staff’s order', async () => {
+    await renderEvent({
+      ...buildAdmissionPrice({ id: 'a', label: 'Kids', priceCents: 0, sort: 2 }),
+      ...buildAdmissionPrice({ id: 'b', label: 'Seniors', priceCents: 1250, sort: 1 }),
+      ...buildAdmissionPrice({ id: 'c', label: 'Adults', priceCents: 1500, sort: 0 }),
+    });
+
+    const rows = screen.getAllByLabelText(/, (\$.*|Free)$/);
+    expect(rows.map((row) => row.props['aria-label'])).toEqual([
+      'Adults, $15',
+      'Seniors, $12.50',
+      'Kids, Free',
+    ]);
+  });
+
+  test('an event without prices does not read as free', async () => {
+    await renderEvent();
+
+    expect(screen.getByText('Prices not listed')).toBeOnTheScreen();
+  });
+
+  test('a new notice appears without a refresh', async () => {
+    const app = await renderEvent();
+
+    await app.writeDocuments(buildEvent({ notice: 'Rain delay until 8:00 PM' }));
+
+    expect(screen.getByText('Rain delay until 8:00 PM')).toBeOnTheScreen();
+  });
+
+  test('a cancelled event keeps its listing under a badge', async () => {
+    await renderEvent(buildEvent({ status: 'cancelled' }));
+
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  test('Share sends the event as text', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+    await renderEvent();
+
+    await pressButton('Share event');
+
+    expect(share).toHaveBeenCalledWith({
+      message: expect.stringMatching(/^Cedar County Fair Pull\nSaturday, July 18, 2026\n/),
+    });
+  });
+
+  test('a deleted event shows "Event not found"', async () => {
+    const app = await renderEvent();
+
+    await app.writeDocuments({ 'events/event': null });
+
+    expect(screen.getByText('Event not found')).toBeOnTheScreen();
+  });
+});
+
+describe('links', () => {
+  test('a live event leads to Live', async () => {
+    const app = await renderEvent(buildScoredClass({ status: 'pulling', entries: [300] }));
+
+    await pressButton('Follow live');
+
+    expect(app.getPathnameWithParams()).toBe('/?eventId=event');
+  });
+
+  test('a final event leads to Event results', async () => {
+    const app = await renderEvent(buildScoredClass({ status: 'final', entries: [300] }));
+
+    await pressButton('See results');
+
+    expect(app.getPathname()).toBe('/events/event/results');
+  });
+
+  test('a live event with a final class offers its results so far', async () => {
+    await renderEvent(
+      buildScoredClass({ status: 'final', entries: [300], event: { status: 'live' } }),
+    );
+
+    expect(screen.getByRole('button', { name: 'Results so far' })).toBeOnTheScreen();
+  });
+
+  test('a scheduled event offers neither', async () => {
+    await renderEvent();
+
+    expect(screen.queryByRole('button', { name: /live|results/i })).toBeNull();
+  });
+});
+
+describe('classes', () => {
+  test('a class gives its weight limit, unscratched entries and status', async () => {
+    await renderEvent(buildScoredClass({ status: 'pulling', entries: ENTRIES }));
+
+    expect(screen.getByLabelText('Pro Stock, 10,000 lb · 2 entries, Pulling')).toBeOnTheScreen();
+  });
+
+  test('a class without entries is not a button', async () => {
+    await renderEvent(buildScoredClass({ status: 'pending', entries: [] }));
+
+    expect(screen.getByText('Pro Stock')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Pro Stock/ })).toBeNull();
+  });
+
+  test('a class opens its entry list in hook order', async () => {
+    await renderEvent(buildScoredClass({ status: 'pending', entries: ENTRIES }));
+
+    await pressButton(/^Pro Stock/);
+
+    const rows = screen.getAllByRole('button', { name: /^Hook/ });
+    expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+      'Hook 1, Rosa Muñoz, La Bestia',
+      'Hook 2, Dale Kuehl, Green Streak, Exhibition',
+      'Hook 3, Ike de Boer, Dutch Courage, Scratched',
+    ]);
+  });
+
+  test('an entry opens its driver’s profile in the event’s season', async () => {
+    const app = await renderEvent(buildScoredClass({ status: 'pending', entries: ENTRIES }));
+    await pressButton(/^Pro Stock/);
+
+    await pressButton(/Rosa Muñoz/);
+
+    expect(app.getPathnameWithParams()).toBe('/competitors/rosa-munoz?seasonId=season');
+  });
+});
+
+describe('Directions', () => {
+  test('Acceptance check 9: Map and directions', async () => {
+    const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    await renderEvent();
+    expect(screen.getByText('Pin at 41.7697, -91.1279')).toBeOnTheScreen();
+
+    await pressButton('Directions');
+
+    expect(openURL).toHaveBeenLastCalledWith(
+      Platform.select({
+        ios: 'https://maps.apple.com/?daddr=41.7697,-91.1279&q=Cedar%20County%20Fairgrounds',
+        android: 'geo:0,0?q=41.7697,-91.1279(Cedar%20County%20Fairgrounds)',
+      }),
+    );
+  });
+
+  test('a phone without a maps app gets a message', async () => {
+    jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity found'));
+    await renderEvent();
+
+    await pressButton('Directions');
+
+    expect(screen.getByText('Couldn’t open a maps app on this phone.')).toBeOnTheScreen();
+  });
+});
+
+describe('the Google map', () => {
+  const TILE_TIMEOUT_MS = 10000;
+  const queryMap = () => screen.UNSAFE_queryByType(MapView);
+
+  function renderMap({ documents, hasKey = true } = {}) {
+    Constants.expoConfig.extra = { hasMapKey: { [Platform.OS]: hasKey } };
+    return renderEvent(documents, { services: { VenueMap: getGoogleVenueMap() } });
+  }
+
+  function expectAddressWithoutMap() {
+    expect(queryMap()).toBeNull();
+    expect(screen.getByText('220 Fairground Road, Tipton, IA')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Directions' })).toBeOnTheScreen();
+  }
+
+  test('uses the Google provider', async () => {
+    await renderMap();
+
+    expect(queryMap().props.provider).toBe('google');
+  });
+
+  test('has one pin, at the venue', async () => {
+    await renderMap();
+
+    expect(screen.UNSAFE_getAllByType(Marker).map((pin) => pin.props.coordinate)).toEqual([
+      { latitude: 41.7697, longitude: -91.1279 },
+    ]);
+  });
+
+  test('does not use the phone’s location', async () => {
+    await renderMap();
+
+    expect(queryMap().props.showsUserLocation).toBe(false);
+  });
+
+  test('is left out of a build without a key', async () => {
+    await renderMap({ hasKey: false });
+
+    expectAddressWithoutMap();
+  });
+
+  test('is left out for an event without coordinates', async () => {
+    await renderMap({ documents: buildEvent({ lat: null, lng: null }) });
+
+    expectAddressWithoutMap();
+  });
+
+  test('gives way to the address offline', async () => {
+    const app = await renderMap();
+
+    await app.setIsOnline(false);
+
+    expectAddressWithoutMap();
+  });
+
+  test('returns with the connection', async () => {
+    const app = await renderMap();
+    await app.setIsOnline(false);
+
+    await app.setIsOnline(true);
+
+    expect(queryMap()).not.toBeNull();
+  });
+
+  test('gives way to the address when its tiles time out', async () => {
+    await renderMap();
+
+    await advanceTime(TILE_TIMEOUT_MS);
+
+    expectAddressWithoutMap();
+  });
+
+  test('can be reloaded after a timeout', async () => {
+    await renderMap();
+    await advanceTime(TILE_TIMEOUT_MS);
+
+    await pressButton('Reload map');
+
+    expect(queryMap()).not.toBeNull();
+  });
+
+  test('does not time out once its tiles have loaded', async () => {
+    await renderMap();
+
+    fireEvent(queryMap(), 'mapLoaded');
+    await advanceTime(TILE_TIMEOUT_MS);
+
+    expect(queryMap()).not.toBeNull();
+  });
+});

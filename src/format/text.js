@@ -43,3 +43,8 @@ export function joinLines(...lines) {
 export function capitalize(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Keeps a short phrase such as "304.246 ft" on one line. */
+export function preventWrap(text) {
+  return text.replaceAll(' ', '\u00a0');
+}

@@ -1,6 +1,7 @@
 import { joinDetails } from '@src/format/text';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@src/theme/metrics';
+import { MAX_HEADER_SCALE } from '@src/theme/typography';
 import { Icon } from '@src/ui/Icon';
 import { OptionSheet } from '@src/ui/OptionSheet';
 import { Text } from '@src/ui/Text';
@@ -24,7 +25,9 @@ export function SeasonPicker({ selection: { seasons, season, selectSeason } }) {
   return (
     <>
       <Touchable label={`Season ${season.year}`} onPress={sheet.open} style={styles.button}>
-        <Text variant="bodyStrong">{season.year}</Text>
+        <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_HEADER_SCALE}>
+          {season.year}
+        </Text>
         <Icon name="chevron-down" size={16} />
       </Touchable>
       <OptionSheet

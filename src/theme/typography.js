@@ -4,6 +4,9 @@ const DISPLAY_FONT = 'BebasNeue_400Regular';
 const MAX_DISPLAY_SCALE = 1.3;
 const MAX_TEXT_SCALE = 2;
 
+/** Like the system's navigation bars, a screen's header grows little, so that its controls fit. */
+export const MAX_HEADER_SCALE = 1.15;
+
 function defineDisplay(fontSize) {
   return {
     style: { fontFamily: DISPLAY_FONT, fontSize, lineHeight: Math.round(fontSize * 1.1) },

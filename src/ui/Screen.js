@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
+import { MAX_HEADER_SCALE } from '@src/theme/typography';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -54,7 +55,13 @@ export function StackScreen({ title, actions, onBack = goBack, children }) {
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <View style={styles.stackHeader}>
         <IconButton icon="chevron-back" label="Back" onPress={onBack} />
-        <Text role="heading" variant="header" numberOfLines={2} style={styles.titles}>
+        <Text
+          role="heading"
+          variant="header"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_SCALE}
+          style={styles.titles}
+        >
           {title}
         </Text>
         {actions}

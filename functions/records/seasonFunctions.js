@@ -4,15 +4,10 @@ import { defineWriteTrigger, hasChangedFields } from '../common/defineTrigger.js
 import { getOwnedDocument, getRequiredDocument, requireNoDocuments } from '../common/guards.js';
 import { ERROR_REASONS } from '../domain/errorReasons.js';
 import { seasonRequestSchema, seasonYearRequestSchema } from '../domain/requestSchemas.js';
+import { DEFAULT_SEASON_OPTIONS } from '../domain/seasonOptions.js';
 import { recomputeSeason } from '../scoring/recomputeSeason.js';
 
-const SCORING_FIELDS = [
-  'pointsTable',
-  'showUpPoints',
-  'pointsBasis',
-  'countedEventLimit',
-  'rainOutPoints',
-];
+const SCORING_FIELDS = Object.keys(DEFAULT_SEASON_OPTIONS);
 
 function saveCurrentSeason(transaction, seasons, currentSeasonId) {
   for (const season of seasons) {

@@ -9,6 +9,7 @@ import {
 } from '../support/emulator/index.js';
 import { getRefusalReason, setUpDatabase, updateDocument } from '../support/functions.js';
 
+const CALLABLE_BY_NAME = new Map(Object.entries(callables));
 const EVENT = { eventId: 'event' };
 const EVENT_CLASS = { eventId: 'event', classId: 'pro-stock' };
 
@@ -69,11 +70,11 @@ const CALLS = [
 ];
 
 test('the cases below cover every callable', () => {
-  expect(CALLS.map(([name]) => name).sort()).toEqual(Object.keys(callables).sort());
+  expect(CALLS.map(([name]) => name).sort()).toEqual([...CALLABLE_BY_NAME.keys()].sort());
 });
 
 describe.each(CALLS)('%s', (name, audience, classStatus, request) => {
-  const { [name]: callFunction } = callables;
+  const callFunction = CALLABLE_BY_NAME.get(name);
 
   test(`is for ${audience} only`, async () => {
     await writeDocuments(buildScoredClass({ status: classStatus, entries: [] }));

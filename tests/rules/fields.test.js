@@ -84,6 +84,12 @@ describe('text', () => {
     expect(await canCreate(collectionId, { [field]: '' })).toBe(true);
   });
 
+  test('length is counted in UTF-16 code units, like String.length', async () => {
+    const longestName = '🚜'.repeat(limits.MAX_NAME_LENGTH / 2);
+    expect(await canCreate('sponsors', { name: `${longestName}a` })).toBe(false);
+    expect(await canCreate('sponsors', { name: longestName })).toBe(true);
+  });
+
   test('an id has at most 128 characters', async () => {
     expect(await canCreate('sponsors', { id: 'a'.repeat(129) })).toBe(false);
     expect(await canCreate('sponsors', { id: 'a'.repeat(128) })).toBe(true);

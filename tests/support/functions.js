@@ -1,3 +1,6 @@
+import { getHookId } from '@domain/hookId';
+import { writeHook } from '@src/data/writes/hooks';
+
 import { addDerivedDocuments, listDocuments } from './documents.js';
 import {
   adminFirestore,
@@ -33,6 +36,32 @@ export async function getRefusalReason(call) {
 /** Changes fields past the rules. Triggers fire. */
 export function updateDocument(path, fields) {
   return adminFirestore.doc(path).update(fields);
+}
+
+/** Saves a measured main pull in the default event class, as the app does. */
+export function saveMainPull(client, { entryId, baseRevision, distanceMilliFt }) {
+  const values = {
+    distanceMilliFt,
+    fullPull: false,
+    disqualified: false,
+    dqReason: '',
+    voided: false,
+  };
+  return writeHook(client, {
+    operationId: 'operation',
+    uid: client.auth.currentUser.uid,
+    eventId: 'event',
+    classId: 'pro-stock',
+    baseRevision,
+    payload: { hookId: getHookId(entryId, 1), entryId, attempt: 1, values },
+  });
+}
+
+/** Runs a trigger in this process on `{ before, after }` snapshots. */
+export function runTrigger(triggerName, data) {
+  // Loaded late, so that the functions share the Admin app that points at the emulator.
+  const functions = jest.requireActual('../../functions/index.js');
+  return functions[triggerName].run({ data });
 }
 
 export async function readField(path, field) {

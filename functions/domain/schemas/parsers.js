@@ -27,7 +27,7 @@ export function parseWeightLb(text) {
 
 /** "$12.50" and "12,50" are 1250, and "free" is 0. A comma before three digits groups thousands. */
 export function parsePriceCents(text) {
-  const priceText = normalizeNumericText(text).replace(/ ?\$ ?/, '');
+  const priceText = normalizeNumericText(text).replace(/^(-?)\$ ?| ?\$$/, '$1');
   if (/^free$/i.test(priceText)) return 0;
   const match = priceText.match(/^(-?)(\d*|\d{1,3}(?:,\d{3})+)(?:[.,](\d{0,2}))?$/);
   if (!match || !/\d/.test(priceText)) return null;
@@ -66,7 +66,7 @@ export function parseCoordinates(text) {
 }
 
 const WEB_URL_PATTERN =
-  /^(https?:\/\/)?([^\s/?#@:\\.]+(?:\.[^\s/?#@:\\.]+)+(?::\d+)?)([/?#]\S*)?$/i;
+  /^(https?:\/\/)?([^\s/?#@:,\\.]+(?:\.[^\s/?#@:,\\.]+)+(?::\d+)?)([/?#]\S*)?$/i;
 
 /** An http(s) URL. "example.com" gets "https://". Other schemes and user names are refused. */
 export function parseWebUrl(text) {

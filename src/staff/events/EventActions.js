@@ -19,7 +19,7 @@ function CancelRow({ event }) {
       question={{
         title: `Cancel ${event.name}?`,
         message: 'Fans will see it marked Cancelled. You can restore it later.',
-        confirmTitle: 'Cancel event',
+        confirmTitle: 'Mark as cancelled',
         cancelTitle: 'Keep event',
       }}
       successMessage="Event cancelled"
@@ -38,7 +38,7 @@ function RestoreRow({ event }) {
       question={{
         title: `Restore ${event.name}?`,
         message: 'Fans will see it as scheduled again.',
-        confirmTitle: 'Restore event',
+        confirmTitle: 'Restore',
         cancelTitle: 'Keep cancelled',
       }}
       successMessage="Event restored"

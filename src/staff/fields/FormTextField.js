@@ -1,8 +1,15 @@
 import { View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { TextField } from '@src/ui/TextField';
 
 import { useFormField } from './useFormField';
+
+const NEXT_KEY_PROPS = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
 
 /** A TextField of a RecordForm. It has no `maxLength`, which would cut pasted text silently. */
 export function FormTextField({ name, isLocked, ...props }) {
@@ -16,6 +23,7 @@ export function FormTextField({ name, isLocked, ...props }) {
         autoCapitalize="words"
         autoCorrect={false}
         onChangeText={onChange}
+        {...(!props.multiline && NEXT_KEY_PROPS)}
         {...props}
       />
     </View>

@@ -18,7 +18,8 @@ export function RecordFormScreen({ recordType, edited, query, children }) {
 
   return (
     <StackScreen title={`${edited.isNew ? 'New' : 'Edit'} ${recordType}`}>
-      <QueryBoundary query={query} hasStaleNotice={false}>
+      {/* A link can change the id of an open screen. That starts another form. */}
+      <QueryBoundary key={edited.record?.id} query={query} hasStaleNotice={false}>
         {renderContent}
       </QueryBoundary>
     </StackScreen>

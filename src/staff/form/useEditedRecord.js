@@ -14,8 +14,12 @@ export function useRouteRecordId() {
  * its form is open stays in `record`, so that the form can finish.
  */
 export function useEditedRecord(storedRecord) {
-  const isNew = useRouteRecordId() === undefined;
+  const routeId = useRouteRecordId();
   const [lastRecord, setLastRecord] = useState(storedRecord);
   if (storedRecord && storedRecord !== lastRecord) setLastRecord(storedRecord);
-  return { isNew, record: storedRecord ?? lastRecord, isDeleted: storedRecord === null };
+  return {
+    isNew: routeId === undefined,
+    isDeleted: storedRecord === null,
+    record: storedRecord ?? (lastRecord?.id === routeId ? lastRecord : undefined),
+  };
 }

@@ -1,16 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { formatDate } from '@src/format/dateTime';
 import { joinDetails } from '@src/format/text';
 import { formatCity } from '@src/schedule/eventText';
-import { spacing } from '@src/theme/metrics';
+import { createThemedStyles } from '@src/theme/ThemeProvider';
+import { radii, spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
 import { HeroCard } from '@src/ui/HeroCard';
 import { Text } from '@src/ui/Text';
 
 import { openEntries, openRecord } from '../routes';
 
+/** As tall as the card, so that the rows under it do not move when it loads. */
+export function NextEventPlaceholder() {
+  const styles = useStyles();
+  return <View accessible role="progressbar" aria-label="Loading" style={styles.placeholder} />;
+}
+
 export function NextEventCard({ event }) {
+  const styles = useStyles();
   return (
     <HeroCard style={styles.hero}>
       <Text variant="overline" color="onHeroAccent">
@@ -44,8 +52,9 @@ export function NextEventCard({ event }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  placeholder: { height: 167, borderRadius: radii.card, backgroundColor: colors.border },
   hero: { gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
   action: { flexGrow: 1, minWidth: '45%' },
-});
+}));

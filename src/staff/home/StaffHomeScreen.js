@@ -5,6 +5,7 @@ import { useSeasonEvents } from '@src/data/events';
 import { combineQueries } from '@src/data/live/useLiveQuery';
 import { findLiveOrNextEvent } from '@src/schedule/eventTiming';
 import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
+import { Button } from '@src/ui/Button';
 import { RowGroup } from '@src/ui/Card';
 import { ListRow } from '@src/ui/ListRow';
 import { Notice } from '@src/ui/Notice';
@@ -16,7 +17,7 @@ import { useNow } from '@src/ui/useNow';
 import { openRecordList } from '../routes';
 import { SeasonRow } from '../seasons/SeasonRow';
 import { AccountSection } from './AccountSection';
-import { NextEventCard } from './NextEventCard';
+import { NextEventCard, NextEventPlaceholder } from './NextEventCard';
 import { ScoringRow } from './ScoringRow';
 import { SetupChecklist, getSetupSteps } from './SetupChecklist';
 
@@ -39,9 +40,17 @@ function SeasonSummary({ seasonsQuery, season }) {
   const competitorsQuery = useHasCompetitors();
   const { status } = combineQueries(seasonsQuery, classesQuery, eventsQuery, competitorsQuery);
   if (status === 'error') {
-    return <Notice tone="accent" icon="alert-circle" message="Couldn’t load the season." />;
+    return (
+      <Notice
+        tone="accent"
+        icon="alert-circle"
+        message="Couldn’t load the season."
+        action={<Button title="Try again" variant="link" isCompact onPress={seasonsQuery.retry} />}
+      />
+    );
   }
-  if (status !== 'ready') return null;
+  if (status === 'loading') return <NextEventPlaceholder />;
+  if (status === 'offline') return null;
 
   const events = eventsQuery.data;
   const steps = getSetupSteps({

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { NoMatchesState } from '@src/search/NoMatchesState';
 import { useSearch } from '@src/search/useSearch';
@@ -17,14 +17,13 @@ function SearchableList({ searchLabel, records, getSearchTexts, Row }) {
   const [queryText, setQueryText] = useState('');
   const matches = useSearch(records, getSearchTexts, queryText);
 
-  const renderItem = useCallback(
-    ({ item, index }) => (
+  function renderItem({ item, index }) {
+    return (
       <CardSlice isFirst={index === 0} isLast={index === matches.length - 1}>
         <Row record={item} />
       </CardSlice>
-    ),
-    [Row, matches.length],
-  );
+    );
+  }
 
   function changeQuery(text) {
     setQueryText(text);

@@ -33,7 +33,7 @@ function SeasonForm({ edited, seasons }) {
       save={saveSeason}
     >
       {season && <SeasonLinks season={season} />}
-      <FormTextField name="name" label="Name" placeholder={`${values.year} Points Series`} />
+      <FormTextField name="name" label="Name" placeholder={`e.g. ${values.year} Points Series`} />
       <FormTextField
         name="year"
         label="Year"

@@ -1,0 +1,308 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+
+import { deleteRecord, setCurrentSeason } from '@src/data/callables';
+import { saveClass, saveCompetitor, saveSeason, saveVehicle } from '@src/data/writes/records';
+
+import { TEST_LOGINS } from '../../dev/testLogins';
+import {
+  buildClass,
+  buildCompetitor,
+  buildEvent,
+  buildScoredClass,
+  buildSeason,
+  buildVehicle,
+} from '../../tests/support/documents';
+import { advanceTime } from '../../tests/support/screens/renderApp';
+import {
+  createRefusal,
+  fillInputs,
+  getLastDraft,
+  pressControl,
+  renderStaffRoute,
+} from '../../tests/support/screens/staffForms';
+
+jest.mock('@src/data/callables');
+jest.mock('@src/data/writes/records');
+
+const ROSTER = {
+  ...buildCompetitor(),
+  ...buildCompetitor({ id: 'munoz', firstName: 'Rosa', lastName: 'Muñoz', hometown: '' }),
+  ...buildVehicle(),
+};
+
+beforeEach(() => {
+  const mocks = [
+    deleteRecord,
+    setCurrentSeason,
+    saveClass,
+    saveCompetitor,
+    saveSeason,
+    saveVehicle,
+  ];
+  for (const mock of mocks) mock.mockReset().mockResolvedValue();
+});
+
+describe('Staff home', () => {
+  const SET_UP_SEASON = buildScoredClass({ status: 'pending', entries: [[]] });
+
+  test('an empty database gets the checklist', async () => {
+    await renderStaffRoute('/staff', {});
+
+    expect(screen.getByText('0 of 4 done')).toBeOnTheScreen();
+  });
+
+  test('a finished step is marked done', async () => {
+    await renderStaffRoute('/staff', buildSeason());
+
+    expect(screen.getByRole('button', { name: 'Create a season, done' })).toBeOnTheScreen();
+  });
+
+  test('a season that is set up leads to the next event’s entries', async () => {
+    const app = await renderStaffRoute('/staff', SET_UP_SEASON);
+
+    await pressControl('Entries');
+
+    expect(app.getPathname()).toBe('/staff/entries/event');
+  });
+
+  test('offline with nothing saved, it shows the console and no checklist', async () => {
+    const app = await renderStaffRoute('/staff/sponsors', SET_UP_SEASON);
+    await app.setIsOnline(false);
+
+    await act(async () => router.push('/staff'));
+    await advanceTime();
+
+    expect(screen.getByText('Scoring console')).toBeOnTheScreen();
+    expect(screen.queryByText('Set up your season')).toBeNull();
+  });
+
+  test.each(['Scoring console', 'Team'])('the staff role is not offered "%s"', async (title) => {
+    await renderStaffRoute('/staff', SET_UP_SEASON, { login: TEST_LOGINS.staff });
+
+    expect(screen.getByText('Sign out')).toBeOnTheScreen();
+    expect(screen.queryByText(title)).toBeNull();
+  });
+});
+
+describe('lists', () => {
+  test('a search narrows the list', async () => {
+    await renderStaffRoute('/staff/competitors', ROSTER);
+
+    await fillInputs({ 'Search competitors': 'munoz' });
+
+    expect(screen.getByText('Rosa Muñoz')).toBeOnTheScreen();
+    expect(screen.queryByText('Dale Hartman')).toBeNull();
+  });
+
+  test('a vehicle is found by its owner', async () => {
+    await renderStaffRoute('/staff/vehicles', ROSTER);
+
+    await fillInputs({ 'Search vehicles': 'hartman' });
+
+    expect(screen.getByText('Red Menace')).toBeOnTheScreen();
+  });
+
+  test('a saved record appears without a refresh', async () => {
+    const app = await renderStaffRoute('/staff/classes', buildSeason());
+
+    await app.writeDocuments(buildClass());
+
+    expect(screen.getByText('Pro Stock')).toBeOnTheScreen();
+  });
+});
+
+describe('season form', () => {
+  const getSavedFields = () => getLastDraft(saveSeason).fields;
+
+  test('a season that leaves the options alone gets the defaults', async () => {
+    await renderStaffRoute('/staff/seasons/new', {});
+    await fillInputs({ Name: 'Points Series' });
+
+    await pressControl('Save season');
+
+    expect(getSavedFields()).toEqual({
+      year: 2026,
+      name: 'Points Series',
+      pointsTable: [20, 17, 15, 13, 11, 10, 9, 8, 7, 6],
+      showUpPoints: 2,
+      pointsBasis: 'driver',
+      countedEventLimit: null,
+      distanceDecimalCount: 2,
+      rainOutPoints: 0,
+      copiedClasses: [],
+    });
+  });
+
+  test('the four options are saved', async () => {
+    await renderStaffRoute('/staff/seasons/season', buildSeason());
+    await pressControl('Vehicle', 'tab');
+    await pressControl('Thousandths', 'tab');
+    await fillInputs({ 'Best events counted': '6', 'Rain-out points': '5' });
+
+    await pressControl('Save season');
+
+    expect(getSavedFields()).toEqual({
+      pointsBasis: 'vehicle',
+      countedEventLimit: 6,
+      distanceDecimalCount: 3,
+      rainOutPoints: 5,
+    });
+  });
+
+  test('a position can be added to the points table', async () => {
+    await renderStaffRoute('/staff/seasons/season', buildSeason({ pointsTable: [10, 8] }));
+    await pressControl('Add place');
+    await fillInputs({ 'Points for 3rd place': '6' });
+
+    await pressControl('Save season');
+
+    expect(getSavedFields()).toEqual({ pointsTable: [10, 8, 6] });
+  });
+
+  test('an error in the points table names its position', async () => {
+    await renderStaffRoute('/staff/seasons/season', buildSeason());
+    await fillInputs({ 'Points for 2nd place': '17.5' });
+
+    await pressControl('Save season');
+
+    expect(screen.getByText('2nd place: Enter a whole number')).toBeOnTheScreen();
+  });
+
+  test('correcting a position clears its error', async () => {
+    await renderStaffRoute('/staff/seasons/season', buildSeason());
+    await fillInputs({ 'Points for 2nd place': '17.5' });
+    await pressControl('Save season');
+
+    await fillInputs({ 'Points for 2nd place': '18' });
+
+    expect(screen.queryByText(/^2nd place:/)).toBeNull();
+  });
+
+  test('locked points are read-only', async () => {
+    await renderStaffRoute('/staff/seasons/season', buildSeason({ pointsLocked: true }));
+
+    expect(screen.getByLabelText('Points for 1st place')).toHaveProp('readOnly', true);
+  });
+
+  test('the year is read-only while the season has events', async () => {
+    await renderStaffRoute('/staff/seasons/season', { ...buildSeason(), ...buildEvent() });
+
+    expect(screen.getByLabelText('Year')).toHaveProp('readOnly', true);
+  });
+
+  test('"Copy from last season" brings the classes and settings', async () => {
+    const lastSeason = buildSeason({ pointsTable: [10, 8], pointsBasis: 'vehicle' });
+    await renderStaffRoute('/staff/seasons/new', { ...lastSeason, ...buildClass() });
+    await fillInputs({ Name: 'Next year' });
+    await pressControl(/^Copy from last season/);
+
+    await pressControl('Save season');
+
+    expect(getSavedFields()).toMatchObject({
+      year: 2027,
+      pointsTable: [10, 8],
+      pointsBasis: 'vehicle',
+      copiedClasses: [{ name: 'Pro Stock' }],
+    });
+  });
+
+  test('"Undo" takes the copy back', async () => {
+    await renderStaffRoute('/staff/seasons/new', {
+      ...buildSeason({ showUpPoints: 5 }),
+      ...buildClass(),
+    });
+    await fillInputs({ Name: 'Next year' });
+    await pressControl(/^Copy from last season/);
+    await pressControl('Undo');
+
+    await pressControl('Save season');
+
+    expect(getSavedFields()).toMatchObject({ showUpPoints: 2, copiedClasses: [] });
+  });
+
+  test('another season can be made current', async () => {
+    await renderStaffRoute('/staff/seasons/season', buildSeason({ isCurrent: false }));
+
+    await pressControl(/^Make this the current season/);
+    await pressControl('Make current');
+
+    expect(setCurrentSeason).toHaveBeenCalledWith({}, { seasonId: 'season' });
+  });
+});
+
+describe('class form', () => {
+  test('a new class is listed after the others', async () => {
+    await renderStaffRoute('/staff/classes/new', { ...buildSeason(), ...buildClass({ sort: 4 }) });
+    await fillInputs({ Name: 'Mod 4x4' });
+
+    await pressControl('Save class');
+
+    expect(getLastDraft(saveClass).fields.sort).toBe(5);
+  });
+
+  test('the native picker chooses the season', async () => {
+    const nextSeason = buildSeason({ id: 'next', year: 2027, isCurrent: false });
+    await renderStaffRoute('/staff/classes/new', { ...buildSeason(), ...nextSeason });
+    await fillInputs({ Name: 'Mod 4x4' });
+    if (Platform.OS === 'ios') await pressControl('Season, 2026 Season');
+    fireEvent(screen.getByLabelText('Season'), 'valueChange', 'next');
+
+    await pressControl('Save class');
+
+    expect(getLastDraft(saveClass).fields.seasonId).toBe('next');
+  });
+});
+
+describe('competitor form', () => {
+  test('a likely duplicate gets a warning', async () => {
+    await renderStaffRoute('/staff/competitors/new', ROSTER);
+
+    await fillInputs({ 'First name': 'dale', 'Last name': 'Hartmann' });
+
+    expect(screen.getByText(/^Dale Hartman of Tipton, IA is already on/)).toBeOnTheScreen();
+  });
+
+  test('a likely duplicate can still be saved', async () => {
+    await renderStaffRoute('/staff/competitors/new', ROSTER);
+    await fillInputs({ 'First name': 'Dale', 'Last name': 'Hartman' });
+
+    await pressControl('Save competitor');
+
+    expect(saveCompetitor).toHaveBeenCalledTimes(1);
+  });
+
+  test('a refused deletion offers deactivation', async () => {
+    await renderStaffRoute('/staff/competitors/competitor', ROSTER);
+    deleteRecord.mockRejectedValue(createRefusal('competitorHasResults'));
+    await pressControl('Delete competitor');
+    await pressControl('Delete');
+
+    await pressControl('Deactivate');
+
+    expect(getLastDraft(saveCompetitor).fields).toEqual({ active: false });
+  });
+});
+
+describe('vehicle form', () => {
+  test('the owner is found by search', async () => {
+    await renderStaffRoute('/staff/vehicles/new', ROSTER);
+    await fillInputs({ 'Search competitors': 'rosa', Name: 'La Bestia' });
+    await pressControl('Rosa Muñoz');
+
+    await pressControl('Save vehicle');
+
+    expect(getLastDraft(saveVehicle).fields.competitorId).toBe('munoz');
+  });
+
+  test('"Add vehicle" on a competitor fills in the owner', async () => {
+    await renderStaffRoute('/staff/competitors/munoz', ROSTER);
+    await pressControl('Add vehicle');
+    await fillInputs({ Name: 'La Bestia' });
+
+    await pressControl('Save vehicle');
+
+    expect(getLastDraft(saveVehicle).fields.competitorId).toBe('munoz');
+  });
+});

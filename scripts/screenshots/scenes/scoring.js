@@ -139,7 +139,10 @@ export const scenes = [
   defineConsoleScene('console-not-saved', { writesDocuments: true, steps: createProblems }),
   defineConsoleScene('console-loading', { state: 'loading' }),
   defineConsoleScene('console-offline', { state: 'offline' }),
-  defineConsoleScene('console-error', { state: 'error', deniedCollections: ['hooks'] }),
+  defineConsoleScene('console-error', {
+    state: 'error',
+    documents: buildDocuments([], { status: 'pending' }),
+  }),
 
   defineConsoleScene('summary-complete', { documents: buildDocuments(ALL_RESULTS) }),
   defineConsoleScene('summary-final', {

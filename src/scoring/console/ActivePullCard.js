@@ -46,16 +46,22 @@ export function ActivePullCard({ scoringClass, pull, form, isCompact, action }) 
   const { entry, attempt } = pull;
   const note = getInputNote(form, pull, scoringClass);
   const hookTitle = form.mode === 'editing' ? 'Editing hook' : 'Hook';
+  const overline = joinDetails(
+    `${hookTitle} ${getRunningNumber(scoringClass, entry)}`,
+    describeAttempt(attempt),
+  );
 
   return (
     <HeroCard style={[styles.card, isCompact && styles.compactCard]}>
       <View style={styles.header}>
-        <View accessible role="heading" style={styles.names}>
+        <View
+          accessible
+          role="heading"
+          aria-label={joinPhrases(entry.driverName, entry.vehicleName, overline)}
+          style={styles.names}
+        >
           <CardText variant="overline" color="onHeroAccent">
-            {joinDetails(
-              `${hookTitle} ${getRunningNumber(scoringClass, entry)}`,
-              describeAttempt(attempt),
-            )}
+            {overline}
           </CardText>
           <Text variant={isCompact ? 'figure' : 'heading'} color="onHero" numberOfLines={2}>
             {entry.driverName}
@@ -92,9 +98,9 @@ const styles = StyleSheet.create({
   compactCard: { paddingHorizontal: spacing.md, paddingTop: spacing.sm, paddingBottom: 0 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   names: { flex: 1 },
-  input: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  input: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.sm },
   figure: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   placeholder: { opacity: 0.45 },
-  note: { flex: 1, marginBottom: spacing.md },
+  note: { flexGrow: 1, flexBasis: 96, marginBottom: spacing.md },
   compactNote: { marginBottom: spacing.sm },
 });

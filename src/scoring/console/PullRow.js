@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.md,
     paddingVertical: spacing.sm,
   },
-  denseRow: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 2 },
+  denseRow: { minHeight: MIN_TOUCH_SIZE, paddingVertical: spacing.xs },
   number: { minWidth: 20 },
   body: { flex: 1 },
   line: {

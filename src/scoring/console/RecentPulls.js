@@ -32,7 +32,7 @@ export function RecentPulls({ scoringClass, rowCount, actions, onShowAll, ...row
           </Text>
           {!actions.undoName && <Icon name="chevron-forward" size={18} color="secondaryText" />}
         </Touchable>
-        <UndoButton actions={actions} />
+        <UndoButton actions={actions} variant="link" style={styles.undo} />
       </View>
     </RowGroup>
   );
@@ -40,6 +40,7 @@ export function RecentPulls({ scoringClass, rowCount, actions, onShowAll, ...row
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', flexWrap: 'wrap' },
+  undo: { maxWidth: '100%' },
   link: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,

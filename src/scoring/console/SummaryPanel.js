@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { joinPhrases } from '@src/format/text';
-import { spacing } from '@src/theme/metrics';
+import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
 import { RowGroup } from '@src/ui/Card';
 import { EmptyState } from '@src/ui/EmptyState';
@@ -47,6 +47,8 @@ export function SummaryPanel({ scoringClass, actions, openSheet }) {
 
   return (
     <>
+      {/* Not in the footer, where the second tap of a double tap on Save would land. */}
+      <UndoButton actions={actions} variant="secondary" style={styles.undo} />
       <ScrollContent>
         <HeroCard style={styles.hero}>
           <Text variant="overline" color="onHeroAccent">
@@ -70,12 +72,9 @@ export function SummaryPanel({ scoringClass, actions, openSheet }) {
           onReview={() => openSheet('uploads')}
         />
       </ScrollContent>
-      {(status === 'pulling' || actions.undoName) && (
+      {status === 'pulling' && (
         <FooterBar>
-          <UndoButton actions={actions} />
-          {status === 'pulling' && (
-            <Button title="Finalize class" onPress={() => openFinalizePreview(scoringClass)} />
-          )}
+          <Button title="Finalize class" onPress={() => openFinalizePreview(scoringClass)} />
         </FooterBar>
       )}
     </>
@@ -83,5 +82,6 @@ export function SummaryPanel({ scoringClass, actions, openSheet }) {
 }
 
 const styles = StyleSheet.create({
+  undo: { marginHorizontal: SCREEN_PADDING, marginBottom: spacing.md },
   hero: { gap: spacing.xs },
 });

@@ -135,7 +135,7 @@ export function useConsoleActions(scoringClass, form, dispatch) {
 
     setScratched(pull, scratched) {
       const entryChanges = [{ entryId: pull.entry.id, scratched }];
-      const undoName = scratched ? 'scratch' : 'return';
+      const undoName = scratched ? 'scratch' : 'put back';
       return applyAndRelease(pull, { entryChanges }, { undoName });
     },
 

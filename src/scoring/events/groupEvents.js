@@ -11,10 +11,11 @@ export function groupEvents(events, queuedOperations) {
       queuedOperations.filter(({ eventId }) => eventId === event.id),
     ),
   );
-  const listEvents = (...statuses) => shownEvents.filter(({ status }) => statuses.includes(status));
+  const listEvents = (status) => shownEvents.filter((event) => event.status === status);
   return [
     { title: 'Live now', events: listEvents('live') },
     { title: 'Coming up', events: listEvents('scheduled') },
-    { title: 'Past events, for corrections', events: listEvents('final', 'cancelled').reverse() },
+    { title: 'Past events, for corrections', events: listEvents('final').reverse() },
+    { title: 'Cancelled or rained out', events: listEvents('cancelled').reverse() },
   ].filter((section) => section.events.length > 0);
 }

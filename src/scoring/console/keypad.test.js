@@ -1,0 +1,281 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Haptics from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
+
+import { buildEntry, buildHook } from '../../../tests/support/documents';
+import { advanceTime } from '../../../tests/support/screens/renderApp';
+import {
+  expectActiveDriver,
+  expectTypedDistance,
+  listUploadedHooks,
+  listUploads,
+  pressControl,
+  renderScoring,
+  saveDistance,
+  typeDistance,
+} from '../../../tests/support/screens/scoring';
+
+jest.mock('@src/data/uploadQueue/uploadOperation');
+jest.mock('expo-haptics');
+jest.mock('expo-keep-awake');
+
+const FIRST_HOOK_ID = 'event-pro-stock-1_1';
+const COLLEAGUE_HOOK = buildHook({
+  entryId: 'event-pro-stock-1',
+  distanceMilliFt: 301100,
+  ownerUid: 'second-scorekeeper',
+});
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  uploadOperation.mockResolvedValue({ status: 'uploaded' });
+});
+
+describe('saving a hook', () => {
+  test('the digits and Save score the next entry', async () => {
+    await renderScoring();
+
+    await saveDistance('312.45');
+
+    expect(listUploadedHooks()).toMatchObject([{ hookId: FIRST_HOOK_ID, distanceMilliFt: 312450 }]);
+  });
+
+  test('the console advances while the upload has no answer', async () => {
+    uploadOperation.mockReturnValue(new Promise(() => {}));
+    await renderScoring();
+
+    await saveDistance('312.45');
+
+    expectActiveDriver('Driver 2');
+    expect(screen.getByLabelText(/^Driver 1,.*312.45 ft, Pending upload$/)).toBeOnTheScreen();
+  });
+
+  test('a save gives a haptic', async () => {
+    await renderScoring();
+
+    await saveDistance('312');
+
+    expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
+  });
+
+  test('the screen stays awake', async () => {
+    await renderScoring();
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  test('a double tap saves once and leaves the next entry unscored', async () => {
+    await renderScoring();
+    await pressControl('Full pull', 'switch');
+
+    fireEvent.press(screen.getByLabelText('Save hook'));
+    await pressControl('Save hook');
+    await pressControl('Save hook');
+
+    expect(listUploadedHooks()).toMatchObject([{ hookId: FIRST_HOOK_ID }]);
+  });
+
+  test('Save without a distance says what is missing', async () => {
+    await renderScoring();
+
+    await pressControl('Save hook');
+
+    expect(screen.getByText(/^Type the distance/)).toBeOnTheScreen();
+  });
+
+  test('a storage failure is shown and the typed value stays', async () => {
+    await renderScoring();
+    typeDistance('312.45');
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+
+    await pressControl('Save hook');
+
+    expect(screen.getByText(/^This phone couldn’t store that/)).toBeOnTheScreen();
+    expectTypedDistance('312.45');
+  });
+
+  test('the first hook starts a pending class', async () => {
+    await renderScoring({ status: 'pending', event: { status: 'live' } });
+
+    await saveDistance('300');
+
+    expect(listUploads().map(({ type }) => type)).toEqual(['saveHook', 'startClass']);
+  });
+
+  test('the first hook of a scheduled event asks before it goes live', async () => {
+    await renderScoring({ status: 'pending' });
+
+    await saveDistance('300');
+
+    expect(screen.getByText('Start Cedar County Fair Pull?')).toBeOnTheScreen();
+    expect(listUploads()).toEqual([]);
+  });
+
+  test('Undo calls the same entry again', async () => {
+    await renderScoring();
+    await saveDistance('312.45');
+
+    await pressControl('Undo 312.45');
+
+    expectActiveDriver('Driver 1');
+    expect(listUploadedHooks()[1]).toMatchObject({ baseRevision: 1, voided: true });
+  });
+
+  test('Undo is withdrawn when a colleague corrects the hook', async () => {
+    const app = await renderScoring();
+    await saveDistance('312.45');
+
+    await app.writeDocuments(buildHook({ entryId: 'event-pro-stock-1', revision: 2 }));
+
+    expect(screen.queryByLabelText(/^Undo/)).toBeNull();
+  });
+});
+
+describe('typing', () => {
+  test('a three-decimal season saves thousandths', async () => {
+    await renderScoring({ season: { distanceDecimalCount: 3 } });
+
+    await saveDistance('304.246');
+
+    expect(listUploadedHooks()).toMatchObject([{ distanceMilliFt: 304246 }]);
+  });
+
+  test('a refused digit says why', async () => {
+    await renderScoring();
+
+    typeDistance('304.246');
+
+    expect(screen.getByText('This season measures to 2 decimals.')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['321', {}, 'Takes the lead'],
+    ['290', {}, '2nd place'],
+    ['321', { exhibition: true }, 'Exhibition'],
+  ])('%s ft for the entry %j is previewed as "%s"', async (distance, entry, expectedNote) => {
+    await renderScoring({ entries: [300, entry] });
+
+    typeDistance(distance);
+
+    expect(screen.getByText(expectedNote)).toBeOnTheScreen();
+  });
+
+  test('a full pull keeps its measured distance', async () => {
+    await renderScoring();
+    await pressControl('Full pull', 'switch');
+
+    await saveDistance('321');
+
+    expect(listUploadedHooks()).toMatchObject([{ fullPull: true, distanceMilliFt: 321000 }]);
+  });
+
+  test('a common DQ reason takes one tap', async () => {
+    await renderScoring();
+
+    await pressControl('Disqualified', 'switch');
+    await pressControl('Out of bounds');
+    await pressControl('Save hook');
+
+    expect(listUploadedHooks()).toMatchObject([{ disqualified: true, dqReason: 'Out of bounds' }]);
+  });
+
+  test('a typed DQ reason survives closing its sheet', async () => {
+    await renderScoring();
+    await pressControl('Disqualified', 'switch');
+
+    fireEvent.changeText(screen.getByLabelText('Another reason'), ' No helmet ');
+    await pressControl('Close');
+    await pressControl('Save hook');
+
+    expect(listUploadedHooks()).toMatchObject([{ dqReason: 'No helmet' }]);
+  });
+
+  test('an unusual distance is saved after a confirmation', async () => {
+    await renderScoring({ entries: [312.4, []] });
+
+    await saveDistance('31.24');
+    await pressControl('Save 31.24 ft');
+
+    expect(listUploadedHooks()).toMatchObject([{ distanceMilliFt: 31240 }]);
+  });
+
+  test('"Fix it" keeps an unusual distance on the keypad', async () => {
+    await renderScoring({ entries: [312.4, []] });
+
+    await saveDistance('31.24');
+    await pressControl('Fix it');
+
+    expectTypedDistance('31.24');
+  });
+
+  test('Back with typed digits asks first', async () => {
+    await renderScoring({ path: '/staff/scoring/event' });
+    await pressControl('Score Pro Stock');
+    typeDistance('31');
+
+    await pressControl('Back');
+    await pressControl('Keep editing');
+
+    expectTypedDistance('31');
+  });
+});
+
+describe('the held entry', () => {
+  const REORDERED_ENTRY = buildEntry({ id: 'event-pro-stock-1', hookOrder: 9 });
+
+  test('before the first key the console follows the order', async () => {
+    const app = await renderScoring();
+
+    await app.writeDocuments(REORDERED_ENTRY);
+
+    expectActiveDriver('Driver 2');
+  });
+
+  test('after the first key a new order does not move the hook', async () => {
+    const app = await renderScoring();
+    typeDistance('3');
+
+    await app.writeDocuments(REORDERED_ENTRY);
+    await saveDistance('12');
+
+    expect(listUploadedHooks()).toMatchObject([{ hookId: FIRST_HOOK_ID, distanceMilliFt: 312000 }]);
+  });
+
+  test('deleting every digit releases the entry', async () => {
+    const app = await renderScoring();
+    typeDistance('31');
+    await app.writeDocuments(COLLEAGUE_HOOK);
+
+    fireEvent(screen.getByLabelText('Delete digit'), 'longPress');
+    await advanceTime();
+
+    expectActiveDriver('Driver 2');
+  });
+
+  test('a hook that a colleague saved meanwhile is replaced after a question', async () => {
+    const app = await renderScoring();
+    typeDistance('310');
+    await app.writeDocuments(COLLEAGUE_HOOK);
+
+    await saveDistance('.10');
+    await pressControl('Replace it');
+
+    expect(listUploadedHooks()).toMatchObject([
+      { hookId: FIRST_HOOK_ID, distanceMilliFt: 310100, baseRevision: 1, shouldTakeOver: true },
+    ]);
+  });
+
+  test('the distance that a colleague saved too is not written again', async () => {
+    const app = await renderScoring();
+    typeDistance('301');
+    await app.writeDocuments(COLLEAGUE_HOOK);
+
+    await saveDistance('.1');
+
+    expect(listUploads()).toEqual([]);
+    expectActiveDriver('Driver 2');
+  });
+});

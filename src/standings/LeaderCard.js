@@ -22,7 +22,14 @@ export function LeaderCard({ leader, isChampion }) {
         </Text>
         <Text color="onHeroSecondary">{leader.subtitle}</Text>
       </View>
-      <Stat value={leader.points} label="Points" variant="figureLarge" align="right" isOnHero />
+      <Stat
+        value={leader.points}
+        label="Points"
+        variant="figureLarge"
+        align="right"
+        isOnHero
+        style={styles.points}
+      />
     </HeroCard>
   );
 }
@@ -37,6 +44,7 @@ const styles = StyleSheet.create({
   },
   // With large text the points no longer fit beside this width, and wrap under the names.
   names: { flexGrow: 1, flexBasis: 176, gap: 2 },
+  points: { marginLeft: 'auto' },
   overline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   overlineText: { flexShrink: 1 },
 });

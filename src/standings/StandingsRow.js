@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, joinDetails, joinPhrases } from '@src/format/text';
+import { formatCount, joinDetails, joinPhrases, preventWrap } from '@src/format/text';
 import { openCompetitor } from '@src/navigation/routes';
 import { spacing } from '@src/theme/metrics';
 import { CardSlice } from '@src/ui/Card';
@@ -29,7 +29,7 @@ export const StandingsRow = memo(function StandingsRow({
   const { rank, names, gap, tieBreak, events, wins } = describeRow(row);
   // A vehicle's row always names its drivers. A driver's row has the gap in place of the vehicle.
   const hasNames = pointsBasis === 'vehicle' || !gap;
-  const details = hasColumns ? gap : joinDetails(gap, events, wins);
+  const details = hasColumns ? gap : joinDetails(...[gap, events, wins].map(preventWrap));
   const points = formatCount(row.points, 'point');
   const movement = describeMovement(row.movement);
 

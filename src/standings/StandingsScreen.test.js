@@ -61,7 +61,7 @@ describe('the table', () => {
   test('a row names the tie-break that puts it ahead', async () => {
     await renderSeason([OPENER, { entries: [voss(290), kuehl(300)] }]);
 
-    expect(screen.getByText('Ahead on a longer pull')).toBeOnTheScreen();
+    expect(screen.getByText('Tie-break: a longer pull')).toBeOnTheScreen();
   });
 
   test('a row opens the profile', async () => {
@@ -167,6 +167,14 @@ describe('choosing a class and season', () => {
     await press('radio', 'Super Farm');
 
     expect(getRow(/June Okafor/)).toBeOnTheScreen();
+  });
+
+  test("a profile's class card selects its class", async () => {
+    await renderApp('/competitors/june-okafor', { documents: TWO_CLASSES, now: FIXED_NOW });
+
+    await press('button', /^Super Farm standings/);
+
+    expect(screen.getByRole('tab', { name: 'Super Farm' })).toBeSelected();
   });
 
   test('the chosen class is remembered after a restart', async () => {

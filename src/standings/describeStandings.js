@@ -1,4 +1,4 @@
-import { formatCount, formatOrdinal, joinDetails } from '@src/format/text';
+import { formatCount, formatOrdinal, joinDetails, preventWrap } from '@src/format/text';
 
 import { countSeasonEvents } from './seasonProgress';
 
@@ -7,8 +7,8 @@ const TIE_BREAK_REASONS = { wins: 'more wins', fullPull: 'a full pull', distance
 const MAX_NAME_COUNT = 3;
 
 /** "Ann, Bo, Cy", or "Ann, Bo and 2 more". */
-function formatNames(names) {
-  if (names.length <= MAX_NAME_COUNT) return names.join(', ');
+function formatNames(names, separator = ', ') {
+  if (names.length <= MAX_NAME_COUNT) return names.join(separator);
   const listedNames = names.slice(0, MAX_NAME_COUNT - 1);
   return `${listedNames.join(', ')} and ${names.length - listedNames.length} more`;
 }
@@ -24,7 +24,7 @@ export function describeRow(row) {
     rank: `${row.isShared ? 'Tied for ' : ''}${formatOrdinal(row.rank)}`,
     names: formatNames(row.subtitleNames),
     gap: describeGap(row),
-    tieBreak: row.tieBreak ? `Ahead on ${TIE_BREAK_REASONS[row.tieBreak]}` : '',
+    tieBreak: row.tieBreak ? `Tie-break: ${TIE_BREAK_REASONS[row.tieBreak]}` : '',
     events: formatCount(row.eventCount, 'event'),
     wins: formatCount(row.winCount, 'win'),
   };
@@ -40,7 +40,7 @@ function describeMargin(leader, runnerUp, isFinished) {
 function describeProgress(events, standings) {
   if (!events) return '';
   const { completedCount, totalCount } = countSeasonEvents(events, standings);
-  return `${completedCount} of ${formatCount(totalCount, 'event')}`;
+  return preventWrap(`${completedCount} of ${formatCount(totalCount, 'event')}`);
 }
 
 /** The words of the leader card, for `standings` with at least one row. */
@@ -56,7 +56,10 @@ export function describeLeader({ standings, season, events, isFinished }) {
     overline: isFinished
       ? championLabel
       : joinDetails(leaderLabel, describeProgress(events, standings)),
-    title: formatNames(leaders.map(({ title }) => title)),
+    title: formatNames(
+      leaders.map(({ title }) => title),
+      ' & ',
+    ),
     subtitle: isShared
       ? 'Even on points, wins and best pull'
       : joinDetails(formatNames(leader.subtitleNames), margin),

@@ -33,7 +33,7 @@ describe('describeLeader', () => {
 
     expect(describeSeason(standings, true)).toMatchObject({
       overline: '2026 co-champions',
-      title: 'Dale Kuehl, Marcy Voss',
+      title: 'Dale Kuehl & Marcy Voss',
     });
   });
 });

@@ -12,7 +12,7 @@ export function useHasColumns() {
 /** Shared by the table's header and rows, which keeps them aligned. */
 export const columnStyles = StyleSheet.create({
   columns: { flexDirection: 'row', alignItems: 'center' },
-  events: { minWidth: 22 },
-  wins: { minWidth: 48 },
-  points: { minWidth: 48 },
+  events: { minWidth: 18 },
+  wins: { minWidth: 44 },
+  points: { minWidth: 46 },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatDistance } from '@src/format/pull';
-import { formatOrdinal, joinDetails, joinPhrases } from '@src/format/text';
+import { formatOrdinal, joinDetails, joinPhrases, preventWrap } from '@src/format/text';
 import { openTab } from '@src/navigation/routes';
 import { describeRow } from '@src/standings/describeStandings';
 import { spacing } from '@src/theme/metrics';
@@ -13,7 +13,8 @@ import { PointsChart } from './PointsChart';
 
 function describeBestPull({ fullPull, bestDistanceMilliFt }, decimalCount) {
   const distance =
-    bestDistanceMilliFt !== null && `${formatDistance(bestDistanceMilliFt, decimalCount)} ft`;
+    bestDistanceMilliFt !== null &&
+    preventWrap(`${formatDistance(bestDistanceMilliFt, decimalCount)} ft`);
   if (fullPull) return joinPhrases('Best: full pull', distance && `longest ${distance}`);
   return distance && `Best pull ${distance}`;
 }

@@ -1,28 +1,36 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@src/theme/metrics';
 import { Badge } from '@src/ui/Badge';
 import { CardSlice } from '@src/ui/Card';
 import { Icon } from '@src/ui/Icon';
 import { ListRow } from '@src/ui/ListRow';
-import { PositionBadge } from '@src/ui/PositionBadge';
+import { POSITION_BADGE_SIZE, PositionBadge } from '@src/ui/PositionBadge';
 import { Text } from '@src/ui/Text';
 
 import { PointsBreakdown } from './PointsBreakdown';
 import { describeHistoryItem } from './describeHistoryItem';
 
-function Points({ points, countStatus }) {
-  const isExcluded = countStatus === 'dropped' || countStatus === 'notCounted';
+const OUTCOME_ICONS = {
+  entered: 'calendar-outline',
+  rainedOut: 'rainy-outline',
+  cancelled: 'close-circle-outline',
+};
+
+function OutcomeBadge({ item: { outcome, position, isShared } }) {
+  if (!OUTCOME_ICONS[outcome]) return <PositionBadge position={position} isShared={isShared} />;
   return (
-    <Text
-      variant="figure"
-      color={countStatus === 'counted' ? 'text' : 'secondaryText'}
-      style={isExcluded && styles.excludedPoints}
-    >
-      {isExcluded || points === 0 ? points : `+${points}`}
-    </Text>
+    <View style={styles.outcomeIcon}>
+      <Icon name={OUTCOME_ICONS[outcome]} size={22} color="secondaryText" />
+    </View>
   );
+}
+
+/** Points that are left out of the total are in parentheses, as on a printed points sheet. */
+function formatPoints(points, countStatus) {
+  if (countStatus === 'dropped' || countStatus === 'notCounted') return `(${points})`;
+  return points === 0 ? '0' : `+${points}`;
 }
 
 /** One entry of the profile, which expands to its points. See describeHistoryItem for `context`. */
@@ -43,7 +51,7 @@ export const HistoryRow = memo(function HistoryRow({
         label={label}
         aria-expanded={isExpanded}
         onPress={() => onToggle(item.entryId)}
-        leading={<PositionBadge position={item.position} isShared={item.isShared} />}
+        leading={<OutcomeBadge item={item} />}
         footer={
           <>
             {Boolean(note) && (
@@ -56,7 +64,14 @@ export const HistoryRow = memo(function HistoryRow({
         }
         trailing={
           <>
-            {points !== null && <Points points={points} countStatus={item.countStatus} />}
+            {points !== null && (
+              <Text
+                variant="figure"
+                color={item.countStatus === 'counted' ? 'text' : 'secondaryText'}
+              >
+                {formatPoints(points, item.countStatus)}
+              </Text>
+            )}
             <Icon
               name={isExpanded ? 'chevron-up' : 'chevron-down'}
               size={18}
@@ -72,5 +87,5 @@ export const HistoryRow = memo(function HistoryRow({
 
 const styles = StyleSheet.create({
   badge: { alignSelf: 'flex-start', marginTop: spacing.xs },
-  excludedPoints: { textDecorationLine: 'line-through' },
+  outcomeIcon: { width: POSITION_BADGE_SIZE, alignItems: 'center' },
 });

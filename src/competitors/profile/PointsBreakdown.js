@@ -15,7 +15,7 @@ function getEventLink(item) {
   if (item.stage === 'pulling') {
     return { title: 'Follow on Live', onPress: () => openLive({ eventId, classId }) };
   }
-  if (hasResult(item)) {
+  if (hasResult(item) && item.outcome !== 'rainedOut') {
     return { title: 'See event results', onPress: () => openEventResults(eventId, classId) };
   }
   return { title: 'View event', onPress: () => openEvent(eventId) };
@@ -59,7 +59,8 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.mutedSurface,
   },
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  label: { flexShrink: 1 },
+  // A long label wraps beside its value, and a long value moves under its label.
+  label: { maxWidth: '78%' },
   value: { flexGrow: 1, flexShrink: 1 },
   link: { alignSelf: 'flex-start', marginTop: -6, paddingHorizontal: 0 },
 }));

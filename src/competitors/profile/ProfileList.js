@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { openPointsRules } from '@src/navigation/routes';
+import { PointsRulesLink } from '@src/standings/rules/PointsRulesLink';
 import { spacing } from '@src/theme/metrics';
 import { SectionHeader } from '@src/ui/SectionHeader';
 import { VirtualList } from '@src/ui/VirtualList';
@@ -12,7 +12,7 @@ import { HistoryRow } from './HistoryRow';
 
 const getCellType = (cell) => cell.type;
 
-function listSectionCells(header, items) {
+function listSectionCells(title, items) {
   if (items.length === 0) return [];
   const rows = items.map((item, index) => ({
     type: 'entry',
@@ -21,19 +21,18 @@ function listSectionCells(header, items) {
     isFirst: index === 0,
     isLast: index === items.length - 1,
   }));
-  return [{ type: 'header', id: header.title, header }, ...rows];
+  return [{ type: 'header', id: title, title }, ...rows];
 }
 
-function listCells({ summaries, upcoming, history }, season) {
-  const rulesAction = { title: 'How points work', onPress: () => openPointsRules(season.id) };
+function listCells({ summaries, upcoming, history }) {
   return [
     ...summaries.map((summary) => ({
       type: summary.isOwn ? 'summary' : 'guestDrive',
       id: summary.id,
       summary,
     })),
-    ...listSectionCells({ title: 'Coming up' }, upcoming),
-    ...listSectionCells({ title: 'Event history', action: rulesAction }, history),
+    ...listSectionCells('Coming up', upcoming),
+    ...listSectionCells('Event history', history),
   ];
 }
 
@@ -46,7 +45,7 @@ export function ProfileList({ competitorId, season, profileSeason, ...props }) {
     [],
   );
 
-  const cells = useMemo(() => listCells(profileSeason, season), [profileSeason, season]);
+  const cells = useMemo(() => listCells(profileSeason), [profileSeason]);
   const context = useMemo(() => {
     const items = [...profileSeason.upcoming, ...profileSeason.history];
     const hasSeveralVehicles = items.some(({ vehicleId }) => vehicleId !== items[0].vehicleId);
@@ -57,7 +56,7 @@ export function ProfileList({ competitorId, season, profileSeason, ...props }) {
     if (cell.type === 'summary') return <ClassSummaryCard summary={cell.summary} season={season} />;
     if (cell.type === 'guestDrive')
       return <GuestDriveCard summary={cell.summary} season={season} />;
-    if (cell.type === 'header') return <SectionHeader {...cell.header} style={styles.header} />;
+    if (cell.type === 'header') return <SectionHeader title={cell.title} style={styles.header} />;
     return (
       <HistoryRow
         item={cell.item}
@@ -70,9 +69,19 @@ export function ProfileList({ competitorId, season, profileSeason, ...props }) {
     );
   }
 
-  return <VirtualList data={cells} getItemType={getCellType} renderItem={renderCell} {...props} />;
+  return (
+    <VirtualList
+      data={cells}
+      getItemType={getCellType}
+      renderItem={renderCell}
+      ListFooterComponent={cells.length > 0 ? <PointsRulesLink season={season} /> : null}
+      ListFooterComponentStyle={styles.footer}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   header: { marginTop: spacing.xl, marginBottom: spacing.md },
+  footer: { paddingTop: spacing.md },
 });

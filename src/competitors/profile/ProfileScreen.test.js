@@ -79,6 +79,14 @@ describe('the summary', () => {
     expect(app.getPathname()).toBe('/standings');
   });
 
+  test('it leads to "How points work"', async () => {
+    const app = await renderProfile(TWO_EVENTS);
+
+    await press(/^How points work/);
+
+    expect(app.getPathname()).toBe('/points/season');
+  });
+
   test('the star follows the driver', async () => {
     await renderProfile(TWO_EVENTS);
 

@@ -35,9 +35,9 @@ function listPointsLines(item) {
   ].filter(Boolean);
 }
 
-function listTotalLines({ runningTotal, vehicleName, pulls }, { pointsBasis }) {
+function listTotalLines({ runningTotal, pulls }, { pointsBasis }) {
   if (runningTotal === null) return [];
-  const subject = pointsBasis === 'vehicle' ? `${vehicleName}’s total` : 'Season total';
+  const subject = pointsBasis === 'vehicle' ? 'Vehicle total' : 'Season total';
   const label = `${subject} after this ${pulls.length > 0 ? 'pull' : 'event'}`;
   return [{ label, value: runningTotal, isTotal: true }];
 }

@@ -1,7 +1,7 @@
 import { MAIN_ATTEMPT, findPull } from '@domain/pulls';
 import { formatDate } from '@src/format/dateTime';
 import { formatPosition, formatPullWithUnit } from '@src/format/pull';
-import { formatCount, joinDetails, joinPhrases } from '@src/format/text';
+import { formatCount, joinDetails, joinPhrases, preventWrap } from '@src/format/text';
 import { describeResult } from '@src/results/describeResult';
 
 const PENDING_OUTCOME_LABELS = { entered: 'Entered', cancelled: 'Event cancelled' };
@@ -55,7 +55,7 @@ export function describeHistoryItem(item, context) {
   const points = getDisplayedPoints(item);
 
   return {
-    subtitle: joinDetails(date, item.className, outcome),
+    subtitle: joinDetails(date, item.className, preventWrap(outcome)),
     note: joinDetails(vehicle, dqReason),
     badge,
     points,

@@ -1,6 +1,8 @@
 import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { useSeasons } from '@src/data/seasons';
+import { spacing } from '@src/theme/metrics';
 import { RowGroup } from '@src/ui/Card';
 import { HeroCard } from '@src/ui/HeroCard';
 import { ListRow } from '@src/ui/ListRow';
@@ -20,7 +22,13 @@ function RuleSection({ title, rules }) {
       <SectionHeader title={title} />
       <RowGroup>
         {rules.map((rule) => (
-          <ListRow key={rule.title} icon={rule.icon} title={rule.title} subtitle={rule.text} />
+          <ListRow
+            key={rule.title}
+            icon={rule.icon}
+            title={rule.title}
+            subtitle={rule.text}
+            style={styles.rule}
+          />
         ))}
       </RowGroup>
     </>
@@ -63,3 +71,7 @@ export function PointsRulesScreen() {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  rule: { gap: spacing.md, paddingVertical: spacing.md },
+});

@@ -6,6 +6,8 @@ import { startProxy } from './proxy.js';
 const PAGE_SCRIPTS = ['environment', 'documentCounter'];
 const ACTION_TIMEOUT_MS = 30000;
 const NAVIGATION_TIMEOUT_MS = 120000;
+// The app's error boundary catches a crash while rendering, so it reaches only the console.
+const LOGGED_CRASH = /^(TypeError|ReferenceError): (?!Failed to fetch)/;
 
 let browserPromise;
 const sessionsByPage = new Map();
@@ -48,6 +50,9 @@ export async function createPage({ proxy: givenProxy, ...options } = {}) {
   const page = await context.newPage();
   const session = { proxy, pageErrors: [], requestedHosts: new Set() };
   page.on('pageerror', (error) => session.pageErrors.push(error));
+  page.on('console', (message) => {
+    if (LOGGED_CRASH.test(message.text())) session.pageErrors.push(new Error(message.text()));
+  });
   page.on('request', (request) => session.requestedHosts.add(new URL(request.url()).host));
   sessionsByPage.set(page, session);
   return page;

@@ -1,5 +1,6 @@
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { radii, spacing } from '@src/theme/metrics';
@@ -9,10 +10,16 @@ import { Text } from './Text';
 /** A centered question, shown while mounted. `children` are its fields and buttons. */
 export function Dialog({ title, message, onClose, children }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const safeArea = { marginTop: insets.top, marginBottom: insets.bottom };
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={safeArea}
+          contentContainerStyle={styles.content}
+        >
           <View role="alertdialog" aria-label={title} style={styles.dialog}>
             <Text role="heading" variant="header">
               {title}

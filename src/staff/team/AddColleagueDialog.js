@@ -18,6 +18,9 @@ import { showErrorToast, showSuccessToast } from '@src/ui/toast';
 
 import { ROLE_OPTIONS } from './roles';
 
+// With large text on a small phone, the dialog has no room for an icon beside "Scorekeeper".
+const DIALOG_ROLE_OPTIONS = ROLE_OPTIONS.map(({ icon, ...option }) => option);
+
 function createColleagueSchema(staffUsers) {
   const isNewEmail = (email) => staffUsers.every((staffUser) => staffUser.email !== email);
   return z.object({
@@ -64,7 +67,11 @@ export function AddColleagueDialog({ staffUsers, onClose }) {
         name="role"
         render={({ field }) => (
           <Field label="Role">
-            <OptionList options={ROLE_OPTIONS} value={field.value} onChange={field.onChange} />
+            <OptionList
+              options={DIALOG_ROLE_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
           </Field>
         )}
       />

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
-import { openEvent } from '@src/navigation/routes';
 import { ChipRow } from '@src/ui/ChipRow';
 import { IconButton } from '@src/ui/IconButton';
 import { NotFoundState } from '@src/ui/NotFoundState';
@@ -15,7 +14,7 @@ import { EventResultsTitle } from './EventResultsTitle';
 import { NoResultsState } from './NoResultsState';
 import { StillLiveNotice } from './StillLiveNotice';
 import { formatResultsMessage } from './resultsMessage';
-import { useFinishedClasses } from './useFinishedClasses';
+import { useEventResultsData } from './useEventResultsData';
 
 const ALL_CLASSES_OPTION = { value: '', label: 'All' };
 
@@ -25,14 +24,16 @@ function createOption({ id, name, status }) {
 
 export function EventResultsScreen() {
   const { eventId, classId } = useLocalSearchParams();
-  const { query, event, season, classes, unfinishedCount } = useFinishedClasses(eventId);
+  const { query, event, season, classes, unfinishedCount } = useEventResultsData(eventId);
   const selectedClass = classes.find(({ id }) => id === classId);
   const visibleClasses = useMemo(
     () => (selectedClass ? [selectedClass] : classes),
     [selectedClass, classes],
   );
 
-  const shareButton = query.status === 'ready' && season && classes.length > 0 && (
+  const hasResults = query.status === 'ready' && Boolean(season) && classes.length > 0;
+
+  const shareButton = hasResults && (
     <IconButton
       icon="share-outline"
       label={`Share ${selectedClass?.name ?? 'all'} results`}
@@ -70,8 +71,8 @@ export function EventResultsScreen() {
     if (!event || !season) return <NotFoundState subject="Event" />;
     return (
       <>
-        <EventResultsTitle event={event} onPress={() => openEvent(eventId)} />
-        {classes.length > 0 ? renderClasses() : <NoResultsState event={event} />}
+        <EventResultsTitle event={event} />
+        {hasResults ? renderClasses() : <NoResultsState event={event} />}
       </>
     );
   }

@@ -2,18 +2,19 @@ import { StyleSheet } from 'react-native';
 
 import { formatDate } from '@src/format/dateTime';
 import { joinDetails, joinPhrases } from '@src/format/text';
+import { openEvent } from '@src/navigation/routes';
 import { formatCity } from '@src/schedule/eventText';
 import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
 import { Text } from '@src/ui/Text';
 import { Touchable } from '@src/ui/Touchable';
 
-export function EventResultsTitle({ event, onPress }) {
+export function EventResultsTitle({ event }) {
   const subtitle = joinDetails(formatDate(event.date, 'medium'), formatCity(event));
   return (
     <Touchable
       role="link"
       label={joinPhrases(event.name, subtitle, 'event details')}
-      onPress={onPress}
+      onPress={() => openEvent(event.id)}
       style={styles.title}
     >
       <Text variant="heading" numberOfLines={2}>

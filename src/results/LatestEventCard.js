@@ -68,7 +68,7 @@ export function LatestEventCard({ event }) {
           <View style={styles.line}>
             <Text variant="label" color="onHeroAccent" style={styles.text}>
               {remainingCount > 0
-                ? `See ${formatCount(remainingCount, 'more winner')} and full results`
+                ? `${formatCount(remainingCount, 'more winner')} in the full results`
                 : 'See full results'}
             </Text>
             <Icon name="chevron-forward" size={15} color="onHeroAccent" />

@@ -28,5 +28,5 @@ export function DateBlock({ date, hasMonth, color }) {
 }
 
 const styles = StyleSheet.create({
-  block: { minWidth: 42, alignItems: 'center' },
+  block: { minWidth: 34, alignItems: 'center' },
 });

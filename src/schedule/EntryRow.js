@@ -1,8 +1,8 @@
 import { joinPhrases } from '@src/format/text';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
-import { Badge } from '@src/ui/Badge';
-import { ListRow } from '@src/ui/ListRow';
 import { Text } from '@src/ui/Text';
+
+import { BadgedRow } from './BadgedRow';
 
 function getEntryBadge(entry) {
   if (entry.scratched) return { label: 'Scratched', tone: 'accent' };
@@ -15,7 +15,7 @@ export function EntryRow({ entry, ...props }) {
   const { hookOrder, driverName, vehicleName } = entry;
   const badge = getEntryBadge(entry);
   return (
-    <ListRow
+    <BadgedRow
       title={driverName}
       titleColor={entry.scratched ? 'secondaryText' : 'text'}
       subtitle={vehicleName}
@@ -25,7 +25,7 @@ export function EntryRow({ entry, ...props }) {
           {hookOrder}
         </Text>
       }
-      trailing={badge && <Badge {...badge} />}
+      badge={badge}
       style={styles.row}
       {...props}
     />

@@ -3,24 +3,21 @@ import { View } from 'react-native';
 
 import { formatDate } from '@src/format/dateTime';
 import { joinPhrases } from '@src/format/text';
-import { openEvent, openEventResults } from '@src/navigation/routes';
+import { openEvent } from '@src/navigation/routes';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
-import { MIN_TOUCH_SIZE, spacing } from '@src/theme/metrics';
+import { spacing } from '@src/theme/metrics';
 import { Badge } from '@src/ui/Badge';
 import { Card } from '@src/ui/Card';
 import { Icon } from '@src/ui/Icon';
 import { EVENT_STATUSES } from '@src/ui/StatusBadge';
 import { Text } from '@src/ui/Text';
 import { Touchable } from '@src/ui/Touchable';
+import { useRowWidthClass } from '@src/ui/useRowWidthClass';
 
 import { DateBlock } from './DateBlock';
+import { RESULTS_LINK_WIDTH, ResultsLink } from './ResultsLink';
 import { NO_PRICES_TEXT, formatEventTimes, formatVenue } from './eventText';
 import { formatDaysUntilEvent, isEventPast } from './eventTiming';
-
-// The link lies over the row, because a screen reader cannot reach a control inside another one.
-// The title leaves this width free, and the link's text stops growing before it needs more.
-const RESULTS_LINK_WIDTH = 76;
-const RESULTS_LINK_MAX_SCALE = 1.25;
 
 function getBadge(event, isNext, nowMs) {
   if (event.status === 'live' || event.status === 'cancelled') return EVENT_STATUSES[event.status];
@@ -39,28 +36,13 @@ function DetailLine({ icon, text, color }) {
   );
 }
 
-function ResultsLink({ event }) {
-  const styles = useStyles();
-  return (
-    <Touchable
-      role="link"
-      label={`Results of ${event.name}`}
-      onPress={() => openEventResults(event.id)}
-      style={styles.resultsLink}
-    >
-      <Text variant="label" color="accent" maxFontSizeMultiplier={RESULTS_LINK_MAX_SCALE}>
-        Results
-      </Text>
-      <Icon name="chevron-forward" size={14} color="accent" />
-    </Touchable>
-  );
-}
-
 /** `isNext` marks the season's next event, which carries a countdown. */
 export const ScheduleRow = memo(function ScheduleRow({ event, isNext, nowMs }) {
   const styles = useStyles();
+  const isSingleColumn = useRowWidthClass() === 'singleColumn';
   const isPast = isEventPast(event, nowMs);
   const hasResults = event.status === 'final';
+  const hasCornerLink = hasResults && !isSingleColumn;
   const color = isPast ? 'secondaryText' : 'text';
   const badge = getBadge(event, isNext, nowMs);
   const notice = isPast ? '' : event.notice;
@@ -80,7 +62,13 @@ export const ScheduleRow = memo(function ScheduleRow({ event, isNext, nowMs }) {
       >
         <DateBlock date={event.date} color={color} hasMonth />
         <View style={styles.body}>
-          <View style={[styles.titleLine, hasResults && styles.titleLineBesideLink]}>
+          <View
+            style={[
+              styles.titleLine,
+              isSingleColumn && styles.stackedTitleLine,
+              hasCornerLink && styles.titleLineBesideLink,
+            ]}
+          >
             <Text variant="name" color={color} style={styles.title}>
               {event.name}
             </Text>
@@ -98,7 +86,7 @@ export const ScheduleRow = memo(function ScheduleRow({ event, isNext, nowMs }) {
           {notice !== '' && <DetailLine icon="megaphone-outline" text={notice} color="warning" />}
         </View>
       </Touchable>
-      {hasResults && <ResultsLink event={event} />}
+      {hasResults && <ResultsLink event={event} isInCorner={hasCornerLink} />}
     </Card>
   );
 });
@@ -109,22 +97,24 @@ const useStyles = createThemedStyles((colors) => ({
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   liveStripe: { backgroundColor: colors.live },
   nextStripe: { backgroundColor: colors.info },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 10, padding: spacing.md },
-  body: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', columnGap: 6 },
-  titleLineBesideLink: { paddingRight: RESULTS_LINK_WIDTH },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
-  venue: { marginBottom: spacing.xs },
-  detailLine: { flexDirection: 'row', alignItems: 'flex-start', gap: 5 },
-  detailText: { flex: 1 },
-  resultsLink: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    minHeight: MIN_TOUCH_SIZE,
+  row: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: 10,
+    alignItems: 'flex-start',
+    gap: 10,
+    padding: spacing.md,
+    paddingRight: 10,
   },
+  body: { flex: 1, gap: 2 },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  stackedTitleLine: { flexDirection: 'column' },
+  titleLineBesideLink: { paddingRight: RESULTS_LINK_WIDTH },
+  title: { flexShrink: 1 },
+  venue: { marginBottom: spacing.xs },
+  detailLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.xs },
+  detailText: { flex: 1 },
 }));

@@ -3,8 +3,8 @@ import { formatDate } from '@src/format/dateTime';
 
 const getYearAndMonth = (event) => event.date.slice(0, 'YYYY-MM'.length);
 
-/** List items for `events`, in their order. `isFirst` and `isLast` mark the ends of the group. */
-export function buildEventItems(events) {
+/** `isFirst` and `isLast` mark the ends of the month. */
+function buildEventItems(events) {
   return events.map((event, index) => ({
     type: 'event',
     id: event.id,
@@ -14,7 +14,7 @@ export function buildEventItems(events) {
   }));
 }
 
-/** The same items, with a 'month' item before each month. `events` are sorted by date. */
+/** List items for `events`, which are sorted by date, with a 'month' item before each month. */
 export function buildMonthItems(events) {
   return [...groupBy(events, getYearAndMonth)].flatMap(([yearAndMonth, monthEvents]) => [
     { type: 'month', id: `month/${yearAndMonth}`, title: formatDate(monthEvents[0].date, 'month') },

@@ -9,7 +9,7 @@ import { isClassFinished, useContestedClasses } from '@src/schedule/useContested
 import { attachResults } from './classResults';
 
 /** All that Event results shows. `classes` are the final and rained-out ones, with their results. */
-export function useFinishedClasses(eventId) {
+export function useEventResultsData(eventId) {
   const eventQuery = useListedEvent(eventId);
   const event = eventQuery.data;
   const classesQuery = useContestedClasses(eventId, event?.seasonId);

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { radii, spacing } from '@src/theme/metrics';
@@ -18,8 +19,9 @@ export const TABS = {
 // Five labels share the width, so they cannot grow as far as other text.
 const MAX_LABEL_SCALE = 1.15;
 
-export function TabBar({ state, navigation, insets }) {
+export function TabBar({ state, navigation }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
 
   function selectTab(route) {
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

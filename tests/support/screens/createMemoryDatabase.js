@@ -1,5 +1,7 @@
 import { isDocumentSource } from '@src/data/live/source';
 
+import { requireIndex } from './requireIndex';
+
 function splitPath(path) {
   const separatorIndex = path.lastIndexOf('/');
   return { collectionPath: path.slice(0, separatorIndex), id: path.slice(separatorIndex + 1) };
@@ -38,6 +40,7 @@ export function createMemoryDatabase(initialDocuments, initialServerState) {
 
   return {
     subscribe(source, handlers) {
+      requireIndex(source);
       const subscription = { source, handlers };
       subscriptions.add(subscription);
       queueMicrotask(() => subscriptions.has(subscription) && sendSnapshot(subscription));

@@ -23,6 +23,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The test renderer has no native views, and the sheet warns when its scroll view has no handle.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 beforeEach(async () => {
   require('./netInfoMock').setIsConnected(true);
   await require('@react-native-async-storage/async-storage').clear();

@@ -64,7 +64,7 @@ export default {
   // The first test of a file also pays for transforming the app or starting a function.
   testTimeout: 120000,
   projects: [
-    createNodeProject('domain', ['functions/domain', 'dev/seed', 'benchmarks/support']),
+    createNodeProject('domain', ['functions/domain', 'dev/seed', 'benchmarks/support', 'scripts']),
     createPhoneProject('ios'),
     createPhoneProject('android'),
     emulatorProject,

@@ -6,10 +6,10 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSession } from '@src/auth/SessionProvider';
 import { capitalize } from '@src/format/text';
 import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
+import { FooterBar } from '@src/ui/FooterBar';
 import { Notice } from '@src/ui/Notice';
 import { useBottomInset } from '@src/ui/Screen';
 
-import { FooterBar } from '../FooterBar';
 import { RecordFormContext } from './RecordFormContext';
 import { SaveAction } from './SaveAction';
 import { TakeOver } from './TakeOver';
@@ -31,7 +31,8 @@ const FIELD_CLEARANCE = 64;
 export function RecordForm({ recordType, children, ...props }) {
   const { record, isNew, isDeleted } = props.edited;
   const { user } = useSession();
-  const bottomInset = useBottomInset();
+  // The keyboard covers the home bar, so the footer needs only a small margin above it.
+  const coveredInset = Math.max(0, useBottomInset() - spacing.sm);
   const [footerHeight, setFooterHeight] = useState(0);
   const { scrollViewRef, contentRef, registerAnchor, scrollToError } = useScrollToError();
   const { form, recordId, submit, finish, isSaving, saveError } = useRecordForm({
@@ -59,7 +60,7 @@ export function RecordForm({ recordType, children, ...props }) {
       <RecordFormContext value={context}>
         <KeyboardAwareScrollView
           ref={scrollViewRef}
-          bottomOffset={footerHeight - bottomInset + FIELD_CLEARANCE}
+          bottomOffset={footerHeight - coveredInset + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="interactive"
         >
@@ -71,7 +72,7 @@ export function RecordForm({ recordType, children, ...props }) {
             {children}
           </View>
         </KeyboardAwareScrollView>
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: coveredInset }}>
           <FooterBar onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
             {renderFooter()}
           </FooterBar>

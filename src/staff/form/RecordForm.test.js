@@ -112,7 +112,7 @@ describe('saving', () => {
     await pressControl('Save sponsor');
 
     expect(saveSponsor).not.toHaveBeenCalled();
-    expect(screen.getByText(/^No connection\. Keep this open/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn’t save\. No connection\. Keep this open/)).toBeOnTheScreen();
   });
 });
 
@@ -156,7 +156,7 @@ describe('changes made elsewhere', () => {
   test('a link to a missing record says so', async () => {
     await renderStaffRoute('/staff/sponsors/missing', {});
 
-    expect(screen.getByText('No such sponsor')).toBeOnTheScreen();
+    expect(screen.getByText('Sponsor not found')).toBeOnTheScreen();
   });
 });
 

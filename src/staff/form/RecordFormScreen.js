@@ -1,19 +1,13 @@
-import { EmptyState } from '@src/ui/EmptyState';
+import { capitalize } from '@src/format/text';
+import { NotFoundState } from '@src/ui/NotFoundState';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
-import { StackScreen, goBack } from '@src/ui/Screen';
+import { StackScreen } from '@src/ui/Screen';
 
 /** Calls `children` once `query` is ready. `edited` is the result of useEditedRecord. */
 export function RecordFormScreen({ recordType, edited, query, children }) {
   function renderContent() {
     if (edited.isNew || edited.record) return children();
-    return (
-      <EmptyState
-        icon="compass-outline"
-        title={`No such ${recordType}`}
-        message="It may have been deleted, or the link may be wrong."
-        action={{ title: 'Go back', onPress: goBack }}
-      />
-    );
+    return <NotFoundState subject={capitalize(recordType)} />;
   }
 
   return (

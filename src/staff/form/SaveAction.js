@@ -12,8 +12,9 @@ function SaveNotice({ error }) {
     return <Notice tone="accent" icon="alert-circle" message="Fix the marked fields to save." />;
   }
   if (!isOnline) {
-    const message = 'No connection. Keep this open and save when you’re back online.';
-    return <Notice tone="warning" icon="cloud-offline" message={message} />;
+    const advice = 'No connection. Keep this open and save when you’re back online.';
+    const message = error ? `Couldn’t save. ${advice}` : advice;
+    return <Notice tone={error ? 'accent' : 'warning'} icon="cloud-offline" message={message} />;
   }
   if (!error) return null;
   return (

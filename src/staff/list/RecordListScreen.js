@@ -5,12 +5,11 @@ import { useSearch } from '@src/search/useSearch';
 import { Button } from '@src/ui/Button';
 import { CardSlice } from '@src/ui/Card';
 import { EmptyState } from '@src/ui/EmptyState';
+import { FooterBar } from '@src/ui/FooterBar';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
 import { StackScreen } from '@src/ui/Screen';
 import { SearchField } from '@src/ui/SearchField';
 import { VirtualList } from '@src/ui/VirtualList';
-
-import { FooterBar } from '../FooterBar';
 
 function SearchableList({ searchLabel, records, getSearchTexts, Row }) {
   const list = useRef(null);

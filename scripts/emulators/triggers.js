@@ -20,6 +20,8 @@ async function sendHubCommand(command) {
 /** Turns Firestore triggers on if they are off. */
 export async function restoreTriggers() {
   if (!areTriggersDisabled()) return;
+  // Saving a file in functions/ marks triggers enabled, and the hub registers only disabled ones.
+  await sendHubCommand('disableBackgroundTriggers');
   await sendHubCommand('enableBackgroundTriggers');
   fs.rmSync(DISABLED_FLAG_PATH, { force: true });
 }

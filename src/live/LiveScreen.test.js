@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { FAVORITES_PREFERENCE } from '@src/data/preferences';
 
@@ -141,6 +142,29 @@ describe('a live event', () => {
     await renderLive(buildDocuments({ event: { notice: 'Rain delay until 9' } }));
 
     expect(screen.getByText('Rain delay until 9')).toBeOnTheScreen();
+  });
+});
+
+describe('with 200% text', () => {
+  let getDimensions;
+
+  beforeEach(() => {
+    const dimensions = { width: 320, height: 700, scale: 2, fontScale: 2 };
+    getDimensions = jest.spyOn(Dimensions, 'get').mockReturnValue(dimensions);
+  });
+
+  afterEach(() => getDimensions.mockRestore());
+
+  test('the hero card spells out the distance to beat on a line of its own', async () => {
+    await renderLive();
+
+    expect(screen.getByText('To beat: 318.62 ft by Dale Kuehl')).toBeOnTheScreen();
+  });
+
+  test('a row keeps its distance', async () => {
+    await renderLive();
+
+    expect(screen.getByText('287.10')).toBeOnTheScreen();
   });
 });
 

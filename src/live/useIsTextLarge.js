@@ -1,8 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useRowWidthClass } from '@src/ui/useRowWidthClass';
 
-const MAX_REGULAR_FONT_SCALE = 1.35;
-
-/** Whether the phone's text size is one of the accessibility sizes. */
+/** Whether the text is so large for the screen that nothing fits beside a name. */
 export function useIsTextLarge() {
-  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
+  return useRowWidthClass() === 'singleColumn';
 }

@@ -49,6 +49,15 @@ describe('the next event', () => {
     expect(screen.getByText('Starting soon')).toBeOnTheScreen();
   });
 
+  test('a silent connection is reported while the event is starting soon', async () => {
+    const app = await renderLive(NEXT_EVENT, START_MS + HOUR_MS);
+    app.database.setServerState('silent');
+
+    await advanceTime(30000);
+
+    expect(screen.getByText('Showing saved data')).toBeOnTheScreen();
+  });
+
   test('an event that never started is not next on the day after', async () => {
     await renderLive(NEXT_EVENT, START_MS + 6 * HOUR_MS);
 

@@ -1,6 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import { Duration } from 'luxon';
 import { View } from 'react-native';
 
+import { useConnectionProbe } from '@src/data/connection/useConnectionProbe';
 import { formatCount, joinPhrases } from '@src/format/text';
 import { getEventStartMs } from '@src/schedule/eventTiming';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
@@ -27,23 +29,28 @@ function Tile({ value, label }) {
   );
 }
 
+/** The viewer waits here for the event to go live, which a silent connection would hide. */
+function StartingSoon() {
+  const styles = useStyles();
+  useConnectionProbe(useIsFocused());
+  return (
+    <View style={styles.message}>
+      <Text variant="heading" color="onHero" align="center">
+        Starting soon
+      </Text>
+      <Text variant="secondary" color="onHeroSecondary" align="center">
+        Results appear here with the first hook.
+      </Text>
+    </View>
+  );
+}
+
 /** The time until `event` starts. Pulls often start late, so past that time it says "soon". */
 export function Countdown({ event }) {
   const styles = useStyles();
   const secondCount = Math.ceil((getEventStartMs(event) - useNow(SECOND_MS)) / SECOND_MS);
 
-  if (secondCount <= 0) {
-    return (
-      <View style={styles.message}>
-        <Text variant="heading" color="onHero" align="center">
-          Starting soon
-        </Text>
-        <Text variant="secondary" color="onHeroSecondary" align="center">
-          Results appear here with the first hook.
-        </Text>
-      </View>
-    );
-  }
+  if (secondCount <= 0) return <StartingSoon />;
 
   const units = Object.keys(UNIT_LABELS);
   const remaining = Duration.fromObject({ seconds: secondCount }).shiftTo(...units);

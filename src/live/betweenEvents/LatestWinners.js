@@ -6,11 +6,14 @@ import { joinDetails, joinPhrases } from '@src/format/text';
 import { openCompetitor, openEventResults } from '@src/navigation/routes';
 import { describeResult } from '@src/results/describeResult';
 import { RowGroup } from '@src/ui/Card';
-import { Figure } from '@src/ui/Figure';
 import { ListRow } from '@src/ui/ListRow';
 import { SectionHeader } from '@src/ui/SectionHeader';
 
+import { renderFigureSlots } from '../rows/figureSlots';
+import { useIsTextLarge } from '../useIsTextLarge';
+
 function WinnerRow({ result, pullClass, decimalCount, isFavorite }) {
+  const isTextLarge = useIsTextLarge();
   const { figure, note, sentence } = describeResult(result, decimalCount);
   return (
     <ListRow
@@ -19,7 +22,7 @@ function WinnerRow({ result, pullClass, decimalCount, isFavorite }) {
       subtitle={joinDetails(pullClass.name, result.isShared && 'Tied')}
       label={joinPhrases(result.driverName, pullClass.name, sentence)}
       isStarred={isFavorite}
-      trailing={<Figure value={figure} note={note} />}
+      {...renderFigureSlots({ value: figure, note, isTextLarge })}
       onPress={() => openCompetitor(result.competitorId, result.seasonId)}
     />
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { joinPhrases } from '@src/format/text';
+import { joinDetails, joinPhrases } from '@src/format/text';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { spacing } from '@src/theme/metrics';
 import { HeroCard } from '@src/ui/HeroCard';
@@ -14,91 +14,113 @@ import { Track } from './Track';
 const TITLE_SIZE = 36;
 const COMPACT_TITLE_SIZE = 26;
 
-function EyebrowLine({ hero: { icon, eyebrow, figureLabel }, numberOfLines }) {
+/** The eyebrow and title, beside the figure and its label. */
+function Headline({ hero, titleSize, figureVariant }) {
   const styles = useStyles();
   return (
-    <View style={styles.line}>
-      <View style={styles.eyebrow}>
-        {icon && <Icon name={icon} size={13} color="onHeroAccent" />}
-        <Text
-          variant="overline"
-          color="onHeroAccent"
-          numberOfLines={numberOfLines}
-          style={styles.stretchedText}
-        >
-          {eyebrow}
+    <>
+      <View style={styles.line}>
+        <View style={styles.eyebrow}>
+          {hero.icon && <Icon name={hero.icon} size={13} color="onHeroAccent" />}
+          <Text variant="overline" color="onHeroAccent" numberOfLines={1} style={styles.start}>
+            {hero.eyebrow}
+          </Text>
+        </View>
+        <Text variant="overline" color="onHeroSecondary">
+          {hero.figureLabel}
         </Text>
       </View>
-      <Text variant="overline" color="onHeroSecondary">
-        {figureLabel}
-      </Text>
-    </View>
-  );
-}
-
-function LastHookLine({ lastHook: { text, result }, numberOfLines }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.line, styles.lastHook]}>
-      <Text
-        variant="secondary"
-        color="onHeroSecondary"
-        numberOfLines={numberOfLines}
-        style={styles.stretchedText}
-      >
-        {text}
-      </Text>
-      <Text
-        variant="secondaryStrong"
-        color="onHero"
-        align="right"
-        numberOfLines={numberOfLines}
-        style={styles.figureNote}
-      >
-        {result}
-      </Text>
-    </View>
-  );
-}
-
-/** `hero` is the result of describeHero. Its lines do not wrap, so that its height is constant. */
-export function ClassHero({ hero, liveClass: { status, progress }, trackLengthFt }) {
-  const styles = useStyles();
-  const numberOfLines = useIsTextLarge() ? undefined : 1;
-  const label = joinPhrases(
-    hero.eyebrow,
-    hero.title,
-    hero.subtitle,
-    hero.figureSentence,
-    hero.lastHook?.text,
-    hero.lastHook?.result,
-  );
-  return (
-    <HeroCard accessible role="summary" aria-label={label} style={styles.card}>
-      <EyebrowLine hero={hero} numberOfLines={numberOfLines} />
       <View style={styles.line}>
-        <FittedTitle text={hero.title} maxFontSize={TITLE_SIZE} />
-        <Text variant="heading" color="first">
+        <FittedTitle text={hero.title} maxFontSize={titleSize} />
+        <Text variant={figureVariant} color="first">
           {hero.figure}
         </Text>
       </View>
-      <View style={styles.line}>
-        <Text color="onHeroSecondary" numberOfLines={numberOfLines} style={styles.stretchedText}>
-          {hero.subtitle}
-        </Text>
-        <Text
-          color="onHeroSecondary"
-          align="right"
-          numberOfLines={numberOfLines}
-          style={styles.figureNote}
-        >
-          {hero.figureNote}
-        </Text>
-      </View>
-      {status !== 'cancelled' && (
-        <Track pulls={progress.roundPulls} flaggedPull={progress.toBeat} lengthFt={trackLengthFt} />
+    </>
+  );
+}
+
+function SplitLine({ startText, endText, variant, endColor = 'onHeroSecondary' }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <Text variant={variant} color="onHeroSecondary" numberOfLines={1} style={styles.start}>
+        {startText}
+      </Text>
+      <Text variant={variant} color={endColor} numberOfLines={1} style={styles.end}>
+        {endText}
+      </Text>
+    </View>
+  );
+}
+
+/** No line wraps, so the card keeps its height from one driver to the next. */
+function TwoColumnContent({ hero, track }) {
+  const styles = useStyles();
+  return (
+    <>
+      <Headline hero={hero} titleSize={TITLE_SIZE} figureVariant="heading" />
+      <SplitLine startText={hero.subtitle} endText={hero.figureNote} />
+      {track}
+      {hero.lastHook && (
+        <View style={styles.lastHook}>
+          <SplitLine
+            startText={hero.lastHook.text}
+            endText={hero.lastHook.result}
+            variant="secondaryStrong"
+            endColor="onHero"
+          />
+        </View>
       )}
-      {hero.lastHook && <LastHookLine lastHook={hero.lastHook} numberOfLines={numberOfLines} />}
+    </>
+  );
+}
+
+function SingleColumnContent({ hero, track }) {
+  const styles = useStyles();
+  return (
+    <>
+      <Text variant="overline" color="onHeroAccent">
+        {hero.eyebrow}
+      </Text>
+      <Text variant="heading" color="onHero">
+        {hero.title}
+      </Text>
+      <Text color="onHeroSecondary">{hero.subtitle}</Text>
+      {hero.figureSentence && (
+        <Text variant="secondaryStrong" color="first" style={styles.figureSentence}>
+          {hero.figureSentence}
+        </Text>
+      )}
+      {track}
+      {hero.lastHook && (
+        <Text variant="secondary" color="onHeroSecondary" style={styles.lastHook}>
+          {joinDetails(hero.lastHook.text, hero.lastHook.result)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** `hero` is the result of describeHero. */
+export function ClassHero({ hero, liveClass: { status, progress }, trackLengthFt }) {
+  const styles = useStyles();
+  const Content = useIsTextLarge() ? SingleColumnContent : TwoColumnContent;
+  const { eyebrow, title, subtitle, figureSentence, lastHook } = hero;
+  const label = joinPhrases(
+    eyebrow,
+    title,
+    subtitle,
+    figureSentence,
+    lastHook?.text,
+    lastHook?.result,
+  );
+  const track = status !== 'cancelled' && (
+    <Track pulls={progress.roundPulls} flaggedPull={progress.toBeat} lengthFt={trackLengthFt} />
+  );
+  return (
+    <HeroCard accessible role="summary" aria-label={label} style={styles.card}>
+      <Content hero={hero} track={track} />
     </HeroCard>
   );
 }
@@ -108,13 +130,7 @@ export function CompactClassHero({ hero }) {
   const styles = useStyles();
   return (
     <HeroCard style={styles.compactCard}>
-      <EyebrowLine hero={hero} numberOfLines={1} />
-      <View style={styles.line}>
-        <FittedTitle text={hero.title} maxFontSize={COMPACT_TITLE_SIZE} />
-        <Text variant="figure" color="first">
-          {hero.figure}
-        </Text>
-      </View>
+      <Headline hero={hero} titleSize={COMPACT_TITLE_SIZE} figureVariant="figure" />
     </HeroCard>
   );
 }
@@ -124,8 +140,9 @@ const useStyles = createThemedStyles((colors) => ({
   compactCard: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   eyebrow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
-  stretchedText: { flex: 1 },
-  figureNote: { maxWidth: '55%' },
+  start: { flex: 1 },
+  end: { maxWidth: '55%' },
+  figureSentence: { marginTop: spacing.sm },
   lastHook: {
     marginTop: 6,
     paddingTop: spacing.sm,

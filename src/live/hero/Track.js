@@ -9,7 +9,7 @@ import { Text } from '@src/ui/Text';
 import { getTrackPercent, listTicks } from '../trackScale';
 
 const LANE_HEIGHT = 18;
-const MARKER_SIZE = 9;
+const MARKER_SIZE = 11;
 const FLAG_WIDTH = 15;
 const FLAG_HEIGHT = 24;
 const LABEL_WIDTH = 64;
@@ -95,8 +95,11 @@ const useStyles = createThemedStyles((colors) => ({
     height: MARKER_SIZE,
     marginLeft: -MARKER_SIZE / 2,
     borderRadius: radii.round,
+    // The outline separates markers that overlap.
+    borderWidth: 1,
+    borderColor: colors.heroEnd,
     backgroundColor: colors.onHero,
   },
   flagMarker: { backgroundColor: colors.first },
-  flag: { position: 'absolute', bottom: MARKER_SIZE / 2, left: MARKER_SIZE / 2 - 1 },
+  flag: { position: 'absolute', bottom: MARKER_SIZE / 2, left: MARKER_SIZE / 2 - 2 },
 }));

@@ -1,20 +1,44 @@
+import { useMemo } from 'react';
+
 import { useIsTextLarge } from '../useIsTextLarge';
 import { AnimatedRowGroup } from './AnimatedRow';
 import { EntryRow } from './EntryRow';
 import { describeEntryRows } from './describeEntryRows';
+import { useDeferredPositions } from './useDeferredPositions';
 
-/** The running order or the leaderboard of a class. Other props go to describeEntryRows. */
-export function EntryList({ season, liveClass, isCurrent, ...options }) {
+/** The running order or the leaderboard of a class. */
+export function EntryList({
+  season,
+  liveClass,
+  isLeaderboard,
+  isIdle,
+  isCurrent,
+  favoriteIds,
+  trackLengthFt,
+}) {
   const isTextLarge = useIsTextLarge();
   const decimalCount = season.distanceDecimalCount;
+  const latestRows = useMemo(
+    () =>
+      describeEntryRows(liveClass, {
+        isLeaderboard,
+        isIdle,
+        favoriteIds,
+        decimalCount,
+        trackLengthFt,
+      }),
+    [liveClass, isLeaderboard, isIdle, favoriteIds, decimalCount, trackLengthFt],
+  );
+  const rows = useDeferredPositions(latestRows);
+
   return (
     <AnimatedRowGroup>
-      {describeEntryRows(liveClass, { ...options, decimalCount }).map(({ id, ...row }) => (
+      {rows.map(({ id, ...row }) => (
         <EntryRow
           key={id}
           {...row}
           changeKey={isCurrent ? row.changeKey : null}
-          isLeaderboard={options.isLeaderboard}
+          isLeaderboard={isLeaderboard}
           isTextLarge={isTextLarge}
           seasonId={season.id}
         />

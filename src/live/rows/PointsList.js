@@ -3,16 +3,18 @@ import { memo, useMemo } from 'react';
 import { useClassStandings } from '@src/data/standings';
 import { openCompetitor } from '@src/navigation/routes';
 import { EmptyState } from '@src/ui/EmptyState';
-import { Figure } from '@src/ui/Figure';
 import { ListRow } from '@src/ui/ListRow';
 import { Movement } from '@src/ui/Movement';
 import { PositionBadge } from '@src/ui/PositionBadge';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
 
+import { useIsTextLarge } from '../useIsTextLarge';
 import { AnimatedRow, AnimatedRowGroup } from './AnimatedRow';
 import { describePointsRows } from './describePointsRows';
+import { renderFigureSlots } from './figureSlots';
+import { useDeferredPositions } from './useDeferredPositions';
 
-const PointsRow = memo(function PointsRow({ seasonId, ...row }) {
+const PointsRow = memo(function PointsRow({ isTextLarge, seasonId, ...row }) {
   return (
     <AnimatedRow changeKey={row.changeKey}>
       <ListRow
@@ -22,11 +24,11 @@ const PointsRow = memo(function PointsRow({ seasonId, ...row }) {
         isStarred={row.isFavorite}
         leading={
           <>
-            <PositionBadge position={row.rank} isShared={row.isShared} />
+            <PositionBadge position={row.position} isShared={row.isShared} />
             <Movement movement={row.movement} />
           </>
         }
-        trailing={<Figure value={row.points} note={row.note} />}
+        {...renderFigureSlots({ value: row.points, note: row.note, isTextLarge })}
         onPress={() => openCompetitor(row.competitorId, seasonId)}
       />
     </AnimatedRow>
@@ -34,10 +36,13 @@ const PointsRow = memo(function PointsRow({ seasonId, ...row }) {
 });
 
 function PointsRows({ standings, event, season, liveClass, favoriteIds, isCurrent }) {
-  const rows = useMemo(
+  const isTextLarge = useIsTextLarge();
+  const latestRows = useMemo(
     () => describePointsRows({ standings, season, event, liveClass, favoriteIds }),
     [standings, season, event, liveClass, favoriteIds],
   );
+  const rows = useDeferredPositions(latestRows);
+
   if (rows.length === 0) {
     return (
       <EmptyState
@@ -54,6 +59,7 @@ function PointsRows({ standings, event, season, liveClass, favoriteIds, isCurren
           key={id}
           {...row}
           changeKey={isCurrent ? row.changeKey : null}
+          isTextLarge={isTextLarge}
           seasonId={season.id}
         />
       ))}

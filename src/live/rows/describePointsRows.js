@@ -57,7 +57,7 @@ export function describePointsRows({ standings, season, event, liveClass, favori
         formatCount(row.points, 'point'),
         note,
       ),
-      rank,
+      position: rank,
       isShared: row.isShared,
       movement: row.movement,
       points: row.points,

@@ -11,7 +11,7 @@ import { listRounds } from './pullLists';
 export function RoundList({ scoringClass, ...rowProps }) {
   return listRounds(scoringClass).map(({ attempt, entries }) => (
     <Fragment key={attempt}>
-      <SectionHeader title={describeAttempt(attempt)} />
+      <SectionHeader title={`${describeAttempt(attempt)}, in hook order`} />
       <RowGroup>
         {entries.map((entry) => (
           <PullRow

@@ -11,7 +11,7 @@ export function listPullOffActions({ isClosed, progress }, actions) {
       return queue.length > 0 && !isBeingCalled;
     })
     .map((tie) => ({
-      icon: 'git-compare-outline',
+      icon: 'repeat',
       title: `Run a pull-off for ${formatOrdinal(tie.position)}`,
       subtitle: listTiedDrivers(tie),
       onPress: () => actions.startPullOff(tie),

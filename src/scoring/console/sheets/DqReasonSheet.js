@@ -55,5 +55,5 @@ export function DqReasonSheet({ form, dispatch, onClose }) {
 
 const styles = StyleSheet.create({
   reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  reason: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', minHeight: 56 },
+  reason: { flexGrow: 1, minWidth: '48%', maxWidth: '100%', minHeight: 56 },
 });

@@ -3,6 +3,8 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { deleteRecord, setCurrentSeason } from '@src/data/callables';
+import { buildStartEvent } from '@src/data/uploadQueue/operations';
+import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
 import { saveClass, saveCompetitor, saveSeason, saveVehicle } from '@src/data/writes/records';
 
 import { TEST_LOGINS } from '../../dev/testLogins';
@@ -22,8 +24,10 @@ import {
   pressControl,
   renderStaffRoute,
 } from '../../tests/support/screens/staffForms';
+import { storeQueue } from '../../tests/support/screens/storeQueue';
 
 jest.mock('@src/data/callables');
+jest.mock('@src/data/uploadQueue/uploadOperation');
 jest.mock('@src/data/writes/records');
 
 const ROSTER = {
@@ -76,6 +80,25 @@ describe('Staff home', () => {
 
     expect(screen.getByText('Scoring console')).toBeOnTheScreen();
     expect(screen.queryByText('Set up your season')).toBeNull();
+  });
+
+  test('the console’s row counts what is waiting to upload', async () => {
+    uploadOperation.mockRejectedValue({ code: 'unavailable' });
+    await storeQueue(TEST_LOGINS.scorekeeper, [buildStartEvent({ eventId: 'event' })]);
+
+    await renderStaffRoute('/staff', SET_UP_SEASON);
+
+    expect(screen.getByText('1 to upload')).toBeOnTheScreen();
+  });
+
+  test('the console’s row counts what the server refused', async () => {
+    const rejection = { reason: 'eventCancelled', code: null };
+    uploadOperation.mockResolvedValue({ status: 'rejected', rejection });
+    await storeQueue(TEST_LOGINS.scorekeeper, [buildStartEvent({ eventId: 'event' })]);
+
+    await renderStaffRoute('/staff', SET_UP_SEASON);
+
+    expect(screen.getByText('1 not saved')).toBeOnTheScreen();
   });
 
   test.each(['Scoring console', 'Team'])('the staff role is not offered "%s"', async (title) => {

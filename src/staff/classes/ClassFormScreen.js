@@ -24,21 +24,21 @@ function getClassValues({ seasonId, name = '', vehicleType = 'tractor', weightLi
   };
 }
 
-function ClassForm({ edited, seasons, season }) {
-  const pullClass = edited.record;
-  const { data: classes = [] } = useSeasonClasses(edited.isNew && season.id);
+function ClassForm({ editTarget, seasons, season }) {
+  const pullClass = editTarget.record;
+  const { data: classes = [] } = useSeasonClasses(editTarget.isNew && season.id);
   const values = getClassValues(pullClass ?? { seasonId: season.id, sort: getNextSort(classes) });
 
   return (
     <RecordForm
       recordType="class"
-      edited={edited}
+      editTarget={editTarget}
       schema={classSchema}
       values={values}
       save={saveClass}
     >
       <FormTextField name="name" label="Name" />
-      <SeasonField seasons={seasons} isLocked={!edited.isNew} />
+      <SeasonField seasons={seasons} isLocked={!editTarget.isNew} />
       <VehicleTypeField />
       <FormTextField
         name="weightLimitLb"
@@ -57,16 +57,16 @@ function ClassForm({ edited, seasons, season }) {
 export function ClassFormScreen() {
   const classQuery = usePullClass(useRouteRecordId());
   const { seasonsQuery, seasons, season } = useSelectedSeason();
-  const edited = useEditedRecord(classQuery.data);
+  const editTarget = useEditedRecord(classQuery.data);
   return (
     <RecordFormScreen
       recordType="class"
-      edited={edited}
+      editTarget={editTarget}
       query={combineQueries(classQuery, seasonsQuery)}
     >
       {() =>
         season ? (
-          <ClassForm edited={edited} seasons={seasons} season={season} />
+          <ClassForm editTarget={editTarget} seasons={seasons} season={season} />
         ) : (
           <SeasonRequiredState />
         )

@@ -67,12 +67,12 @@ function DeleteCompetitorButton({ competitor }) {
   );
 }
 
-function CompetitorForm({ edited }) {
-  const competitor = edited.record;
+function CompetitorForm({ editTarget }) {
+  const competitor = editTarget.record;
   return (
     <RecordForm
       recordType="competitor"
-      edited={edited}
+      editTarget={editTarget}
       schema={competitor ? competitorSchema : newCompetitorSchema}
       values={competitor ? getCompetitorValues(competitor) : NEW_COMPETITOR_VALUES}
       save={saveCompetitor}
@@ -107,10 +107,10 @@ function CompetitorForm({ edited }) {
 
 export function CompetitorFormScreen() {
   const query = useCompetitor(useRouteRecordId());
-  const edited = useEditedRecord(query.data);
+  const editTarget = useEditedRecord(query.data);
   return (
-    <RecordFormScreen recordType="competitor" edited={edited} query={query}>
-      {() => <CompetitorForm edited={edited} />}
+    <RecordFormScreen recordType="competitor" editTarget={editTarget} query={query}>
+      {() => <CompetitorForm editTarget={editTarget} />}
     </RecordFormScreen>
   );
 }

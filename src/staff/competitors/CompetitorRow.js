@@ -1,8 +1,7 @@
 import { getFullName } from '@domain/competitorNames';
 import { joinPhrases } from '@src/format/text';
 import { Avatar } from '@src/ui/Avatar';
-import { Badge } from '@src/ui/Badge';
-import { ListRow } from '@src/ui/ListRow';
+import { BadgedRow } from '@src/schedule/BadgedRow';
 
 export const getCompetitorSearchTexts = (competitor) => [
   getFullName(competitor),
@@ -12,12 +11,12 @@ export const getCompetitorSearchTexts = (competitor) => [
 export function CompetitorRow({ competitor, ...props }) {
   const name = getFullName(competitor);
   return (
-    <ListRow
+    <BadgedRow
       leading={<Avatar name={name} />}
       title={name}
       subtitle={competitor.hometown}
       label={joinPhrases(name, competitor.hometown, !competitor.active && 'inactive')}
-      trailing={!competitor.active && <Badge label="Inactive" />}
+      badge={!competitor.active && { label: 'Inactive' }}
       {...props}
     />
   );

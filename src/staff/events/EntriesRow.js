@@ -1,14 +1,14 @@
 import { formatCount } from '@src/format/text';
+import { BadgedRow } from '@src/schedule/BadgedRow';
 import { RowGroup } from '@src/ui/Card';
-import { ListRow } from '@src/ui/ListRow';
-import { EventStatusBadge } from '@src/ui/StatusBadge';
+import { EVENT_STATUSES } from '@src/ui/StatusBadge';
 
 import { openEntries } from '../routes';
 
 export function EntriesRow({ event, entries }) {
   return (
     <RowGroup>
-      <ListRow
+      <BadgedRow
         icon="list"
         title="Entries"
         subtitle={
@@ -16,7 +16,7 @@ export function EntriesRow({ event, entries }) {
             ? formatCount(entries.length, 'entry', 'entries')
             : 'Nobody entered yet'
         }
-        trailing={<EventStatusBadge status={event.status} />}
+        badge={EVENT_STATUSES[event.status]}
         hasChevron
         onPress={() => openEntries(event.id)}
       />

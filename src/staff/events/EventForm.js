@@ -32,8 +32,8 @@ function EventSeasonField({ seasons }) {
 }
 
 /** `eventClasses` and `entries` are those of the stored event, and empty for a new one. */
-export function EventForm({ edited, values, seasons, eventClasses, entries }) {
-  const event = edited.record;
+export function EventForm({ editTarget, values, seasons, eventClasses, entries }) {
+  const event = editTarget.record;
   const confirm = useConfirm();
 
   function confirmEntryRemoval({ classIds }) {
@@ -49,7 +49,7 @@ export function EventForm({ edited, values, seasons, eventClasses, entries }) {
   return (
     <RecordForm
       recordType="event"
-      edited={edited}
+      editTarget={editTarget}
       schema={createEventSchema(seasons)}
       values={values}
       save={saveEventWithSummary}

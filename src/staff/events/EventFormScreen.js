@@ -32,10 +32,10 @@ export function EventFormScreen() {
   const stored = useStoredEvent(eventId);
   const source = useStoredEvent(!eventId && sourceEventId);
   const entriesQuery = useEventEntries(eventId);
-  const edited = useEditedRecord(stored.event);
+  const editTarget = useEditedRecord(stored.event);
 
   function getValues() {
-    if (edited.record) return getEventValues({ ...stored, event: edited.record });
+    if (editTarget.record) return getEventValues({ ...stored, event: editTarget.record });
     if (source.event) return getCopiedEventValues(source);
     return getNewEventValues(season.id, DateTime.local().zoneName);
   }
@@ -43,13 +43,13 @@ export function EventFormScreen() {
   return (
     <RecordFormScreen
       recordType="event"
-      edited={edited}
+      editTarget={editTarget}
       query={combineQueries(seasonsQuery, stored.query, source.query, entriesQuery)}
     >
       {() =>
         season ? (
           <EventForm
-            edited={edited}
+            editTarget={editTarget}
             values={getValues()}
             seasons={seasons}
             eventClasses={stored.eventClasses}

@@ -28,7 +28,7 @@ export function WhereFields() {
         label="Coordinates"
         placeholder="Optional"
         autoCapitalize="characters"
-        hint="Paste them from a maps app, like 43.98, -90.50, to give fans a map."
+        hint="For the map. Paste them from a maps app, like 43.98, -90.50."
       />
       <CoordinatesPreview />
     </>

@@ -23,13 +23,13 @@ const FIELD_CLEARANCE = 64;
  * The form of every record type. `children` are its fields.
  *
  * @param {object} props
- * @param {object} props.edited The result of useEditedRecord.
+ * @param {object} props.editTarget The result of useEditedRecord.
  * @param {object} props.values The stored record, or the defaults, as the input of `props.schema`.
  * @param {Function} props.save Called with `(firebase, draft)`.
  * @param {Function} [props.confirmSave] Called with the draft's fields. Resolves false to stop.
  */
 export function RecordForm({ recordType, children, ...props }) {
-  const { record, isNew, isDeleted } = props.edited;
+  const { record, isNew, isDeleted } = props.editTarget;
   const { user } = useSession();
   // The keyboard covers the home bar, so the footer needs only a small margin above it.
   const coveredInset = Math.max(0, useBottomInset() - spacing.sm);

@@ -12,15 +12,15 @@ import { useServerAction } from './useServerAction';
 const isEqual = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 /** The state and the save of a RecordForm, whose props it takes. */
-export function useRecordForm({ edited, schema, values, save, confirmSave, onInvalid }) {
-  const [recordId] = useState(() => edited.record?.id ?? randomUUID());
+export function useRecordForm({ editTarget, schema, values, save, confirmSave, onInvalid }) {
+  const [recordId] = useState(() => editTarget.record?.id ?? randomUUID());
   const form = useForm({
     resolver: zodResolver(schema),
     defaultValues: values,
     shouldFocusError: false,
   });
   const { isDirty, defaultValues } = form.formState;
-  const finish = useLeaveGuard(isDirty && !edited.isDeleted);
+  const finish = useLeaveGuard(isDirty && !editTarget.isDeleted);
   const saving = useServerAction(save);
   // A save that timed out may have been applied, so its fields are sent again even if reverted.
   const sentNames = useRef(new Set());
@@ -38,14 +38,14 @@ export function useRecordForm({ edited, schema, values, save, confirmSave, onInv
   }
 
   async function saveFields(parsedFields, successMessage) {
-    const fields = edited.isNew ? parsedFields : selectChangedFields(parsedFields);
+    const fields = editTarget.isNew ? parsedFields : selectChangedFields(parsedFields);
     const names = Object.keys(fields);
     if (names.length === 0) return finish();
     if (confirmSave && !(await confirmSave(fields))) return;
 
     names.forEach((name) => sentNames.current.add(name));
     saving.run(
-      { id: recordId, isNew: edited.isNew, fields },
+      { id: recordId, isNew: editTarget.isNew, fields },
       {
         onSuccess: () => {
           showSuccessToast(successMessage);

@@ -6,8 +6,8 @@ import { SegmentedField } from '../fields/SegmentedField';
 import { PointsTableField } from './PointsTableField';
 
 const POINTS_BASIS_OPTIONS = [
-  { value: 'driver', label: 'Driver', hint: 'Each driver has a row, whatever they drive.' },
-  { value: 'vehicle', label: 'Vehicle', hint: 'Each vehicle has a row, whoever drives it.' },
+  { value: 'driver', label: 'Driver', hint: 'Standings rank drivers, whatever they drive.' },
+  { value: 'vehicle', label: 'Vehicle', hint: 'Standings rank vehicles, whoever drives them.' },
 ];
 
 const DECIMAL_COUNT_OPTIONS = [
@@ -47,7 +47,7 @@ export function ScoringFields({ isLocked }) {
         label="Best events counted"
         placeholder="All"
         inputMode="numeric"
-        hint="Only this many of a row’s best events count, so 6 drops the worst of 7."
+        hint="Only this many events count toward a total, so 6 drops the worst of 7."
         isLocked={isLocked}
       />
       <SegmentedField

@@ -16,8 +16,8 @@ import { ScoringFields } from './ScoringFields';
 import { SeasonLinks } from './SeasonLinks';
 import { getNewSeasonValues, getSeasonValues } from './seasonValues';
 
-function SeasonForm({ edited, seasons }) {
-  const season = edited.record;
+function SeasonForm({ editTarget, seasons }) {
+  const season = editTarget.record;
   // Kept from the first render: once saved, the new season is itself the latest.
   const [latestSeason] = useState(seasons[0]);
   const [currentYear] = useState(() => new Date().getFullYear());
@@ -27,7 +27,7 @@ function SeasonForm({ edited, seasons }) {
   return (
     <RecordForm
       recordType="season"
-      edited={edited}
+      editTarget={editTarget}
       schema={season?.pointsLocked ? lockedSeasonSchema : seasonSchema}
       values={values}
       save={saveSeason}
@@ -55,14 +55,14 @@ function SeasonForm({ edited, seasons }) {
 export function SeasonFormScreen() {
   const seasonQuery = useSeason(useRouteRecordId());
   const seasonsQuery = useSeasons();
-  const edited = useEditedRecord(seasonQuery.data);
+  const editTarget = useEditedRecord(seasonQuery.data);
   return (
     <RecordFormScreen
       recordType="season"
-      edited={edited}
+      editTarget={editTarget}
       query={combineQueries(seasonQuery, seasonsQuery)}
     >
-      {() => <SeasonForm edited={edited} seasons={seasonsQuery.data} />}
+      {() => <SeasonForm editTarget={editTarget} seasons={seasonsQuery.data} />}
     </RecordFormScreen>
   );
 }

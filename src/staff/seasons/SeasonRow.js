@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { joinDetails, joinPhrases } from '@src/format/text';
+import { spacing } from '@src/theme/metrics';
 import { Badge } from '@src/ui/Badge';
 import { ListRow } from '@src/ui/ListRow';
 import { Text } from '@src/ui/Text';
@@ -16,9 +19,13 @@ export function SeasonRow({ record: season }) {
       title={season.name}
       subtitle={subtitle}
       label={joinPhrases(season.name, season.year, season.isCurrent && 'current season')}
-      trailing={season.isCurrent && <Badge label="Current" tone="success" />}
+      footer={season.isCurrent && <Badge label="Current" tone="success" style={styles.badge} />}
       hasChevron
       onPress={() => openRecord('seasons', season.id)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { alignSelf: 'flex-start', marginTop: spacing.xs },
+});

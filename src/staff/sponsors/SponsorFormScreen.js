@@ -26,13 +26,13 @@ function getSponsorValues({
   return { name, tier, logoUrl, description, website, sort: String(sort) };
 }
 
-function SponsorForm({ edited }) {
-  const sponsor = edited.record;
+function SponsorForm({ editTarget }) {
+  const sponsor = editTarget.record;
   const { data: sponsors = [] } = useSponsors();
   return (
     <RecordForm
       recordType="sponsor"
-      edited={edited}
+      editTarget={editTarget}
       schema={sponsorSchema}
       values={getSponsorValues(sponsor ?? { sort: getNextSort(sponsors) })}
       save={saveSponsor}
@@ -47,7 +47,7 @@ function SponsorForm({ edited }) {
         autoCapitalize="sentences"
         autoCorrect
       />
-      <UrlField name="website" label="Website" placeholder="example.com" />
+      <UrlField name="website" label="Website" />
       <LogoField />
       <SortField hint="Within a tier, sponsors with a lower number come first." />
       {sponsor && <DeleteButton name={sponsor.name} message="Fans will no longer see it." />}
@@ -57,10 +57,10 @@ function SponsorForm({ edited }) {
 
 export function SponsorFormScreen() {
   const query = useSponsor(useRouteRecordId());
-  const edited = useEditedRecord(query.data);
+  const editTarget = useEditedRecord(query.data);
   return (
-    <RecordFormScreen recordType="sponsor" edited={edited} query={query}>
-      {() => <SponsorForm edited={edited} />}
+    <RecordFormScreen recordType="sponsor" editTarget={editTarget} query={query}>
+      {() => <SponsorForm editTarget={editTarget} />}
     </RecordFormScreen>
   );
 }

@@ -10,7 +10,7 @@ import { FormTextField } from '../fields/FormTextField';
 const PREVIEW_HEIGHT = 104;
 
 export function UrlField(props) {
-  return <FormTextField inputMode="url" autoCapitalize="none" {...props} />;
+  return <FormTextField placeholder="Optional" inputMode="url" autoCapitalize="none" {...props} />;
 }
 
 /** Previews the logo once typing has ended, so that no half-typed address is requested. */
@@ -23,7 +23,6 @@ export function LogoField() {
       <UrlField
         name="logoUrl"
         label="Logo address"
-        placeholder="example.com/logo.png"
         hint="A link to an image. Until one loads, fans see the sponsor’s initials."
         onChange={() => setIsTyping(true)}
         onBlur={() => setIsTyping(false)}

@@ -21,12 +21,12 @@ function getVehicleValues({ competitorId = '', name = '', vehicleType = 'tractor
   return { competitorId, name, vehicleType };
 }
 
-function VehicleForm({ edited, competitors }) {
-  const vehicle = edited.record;
+function VehicleForm({ editTarget, competitors }) {
+  const vehicle = editTarget.record;
   const { competitorId } = useLocalSearchParams();
   const linkedOwner = competitors.find(({ id }) => id === competitorId);
 
-  if (edited.isNew && competitors.length === 0) {
+  if (editTarget.isNew && competitors.length === 0) {
     return (
       <EmptyState
         icon="people-outline"
@@ -39,12 +39,12 @@ function VehicleForm({ edited, competitors }) {
   return (
     <RecordForm
       recordType="vehicle"
-      edited={edited}
+      editTarget={editTarget}
       schema={vehicleSchema}
       values={getVehicleValues(vehicle ?? { competitorId: linkedOwner?.id })}
       save={saveVehicle}
     >
-      <OwnerField competitors={competitors} isLocked={!edited.isNew} />
+      <OwnerField competitors={competitors} isLocked={!editTarget.isNew} />
       <FormTextField name="name" label="Name" />
       <VehicleTypeField />
       {vehicle && <DeleteButton name={vehicle.name} message="It leaves its owner’s profile." />}
@@ -55,14 +55,14 @@ function VehicleForm({ edited, competitors }) {
 export function VehicleFormScreen() {
   const vehicleQuery = useVehicle(useRouteRecordId());
   const competitorsQuery = useCompetitors({ compare: compareByLastName });
-  const edited = useEditedRecord(vehicleQuery.data);
+  const editTarget = useEditedRecord(vehicleQuery.data);
   return (
     <RecordFormScreen
       recordType="vehicle"
-      edited={edited}
+      editTarget={editTarget}
       query={combineQueries(vehicleQuery, competitorsQuery)}
     >
-      {() => <VehicleForm edited={edited} competitors={competitorsQuery.data} />}
+      {() => <VehicleForm editTarget={editTarget} competitors={competitorsQuery.data} />}
     </RecordFormScreen>
   );
 }

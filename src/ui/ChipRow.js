@@ -1,5 +1,5 @@
-import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 
 import { joinPhrases } from '@src/format/text';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
@@ -12,14 +12,12 @@ import { Touchable } from './Touchable';
 import { useDisclosure } from './useDisclosure';
 
 const MAX_COUNT_WITHOUT_SHEET = 6;
-// Part of the previous chip stays in view, as a hint that the row scrolls.
-const SCROLL_MARGIN = 64;
 
-export function Chip({ label, detail, isSelected, role = 'tab', ...props }) {
+function Chip({ label, detail, isSelected, ...props }) {
   const styles = useStyles();
   return (
     <Touchable
-      role={role}
+      role="tab"
       label={joinPhrases(label, detail)}
       aria-selected={isSelected}
       style={[styles.chip, isSelected && styles.selectedChip]}
@@ -38,27 +36,25 @@ export function Chip({ label, detail, isSelected, role = 'tab', ...props }) {
 }
 
 /**
- * A full-width row of `options` (`{ value, label, detail }`) that keeps the selected one in view.
+ * A full-width row of `options` (`{ value, label, detail }`) that centers the selected one.
  * A long row also offers them in a sheet, under `sheetTitle`.
  */
 export function ChipRow({ options, value, onChange, sheetTitle = 'Choose a class' }) {
   const styles = useStyles();
   const sheet = useDisclosure();
   const scrollView = useRef(null);
-  const offsetsByValue = useRef(new Map());
+  const { width: windowWidth } = useWindowDimensions();
+  const [centersByValue, setCentersByValue] = useState({});
+  const selectedCenter = centersByValue[value];
 
-  function scrollToOffset(offset, animated) {
-    scrollView.current?.scrollTo({ x: Math.max(0, offset - SCROLL_MARGIN), animated });
-  }
-
-  function recordOffset(optionValue, offset) {
-    offsetsByValue.current.set(optionValue, offset);
-    if (optionValue === value) scrollToOffset(offset, false);
+  function recordCenter(optionValue, { x, width }) {
+    setCentersByValue((centers) => ({ ...centers, [optionValue]: x + width / 2 }));
   }
 
   useEffect(() => {
-    if (offsetsByValue.current.has(value)) scrollToOffset(offsetsByValue.current.get(value), true);
-  }, [value]);
+    if (selectedCenter === undefined) return;
+    scrollView.current.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
+  }, [selectedCenter, windowWidth]);
 
   return (
     <View style={styles.row}>
@@ -76,7 +72,7 @@ export function ChipRow({ options, value, onChange, sheetTitle = 'Choose a class
             detail={option.detail}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent }) => recordOffset(option.value, nativeEvent.layout.x)}
+            onLayout={({ nativeEvent }) => recordCenter(option.value, nativeEvent.layout)}
           />
         ))}
       </ScrollView>

@@ -8,7 +8,7 @@ import { Text } from './Text';
 export const POSITION_BADGE_SIZE = 32;
 
 /** The theme's color names for the first three positions. */
-export const MEDAL_COLORS = { 1: 'first', 2: 'second', 3: 'third' };
+const MEDAL_COLORS = { 1: 'first', 2: 'second', 3: 'third' };
 
 /** A position or rank in a circle: "3", "T1" when shared, and a dash for none. */
 export function PositionBadge({ position, isShared }) {

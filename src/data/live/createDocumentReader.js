@@ -29,7 +29,7 @@ function createReference(firestore, source) {
 }
 
 /** Converts a document to JSON values, so that it survives the saved copy unchanged. */
-export function convertDocument(snapshot) {
+function convertDocument(snapshot) {
   const document = { id: snapshot.id };
   for (const [field, value] of Object.entries(snapshot.data())) {
     document[field] = value instanceof Timestamp ? value.toMillis() : value;

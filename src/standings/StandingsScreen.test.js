@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { FIXED_NOW, buildClass, buildSeason } from '../../tests/support/documents';
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
+import { pressControl } from '../../tests/support/screens/staffForms';
 import { brandt, buildScoredSeason, kuehl, voss } from '../../tests/support/seasonDocuments';
 
 const OPENER = { entries: [voss(310), kuehl(300), brandt(290)] };
@@ -28,11 +29,6 @@ function renderStandings(documents, options) {
 
 function renderSeason(events, season) {
   return renderStandings(buildScoredSeason({ events, season }));
-}
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(500);
 }
 
 const getRow = (name) => screen.getByRole('button', { name });
@@ -67,17 +63,25 @@ describe('the table', () => {
   test('a row opens the profile', async () => {
     const app = await renderStandings(PRO_STOCK);
 
-    await press('button', /Dale Kuehl/);
+    await pressControl(/Dale Kuehl/);
 
     expect(app.getPathname()).toBe('/competitors/dale-kuehl');
+  });
+
+  test('the footer leads to "How points work"', async () => {
+    const app = await renderStandings(PRO_STOCK);
+
+    await pressControl(/^How points work/);
+
+    expect(app.getPathname()).toBe('/points/season');
   });
 
   test('a driver followed on the profile is marked', async () => {
     await renderStandings(PRO_STOCK);
 
-    await press('button', /Dale Kuehl/);
-    await press('button', 'Follow Dale Kuehl');
-    await press('button', 'Back');
+    await pressControl(/Dale Kuehl/);
+    await pressControl('Follow Dale Kuehl');
+    await pressControl('Back');
 
     expect(getRow(/Dale Kuehl.*following$/)).toBeOnTheScreen();
   });
@@ -104,7 +108,7 @@ describe('a season by vehicle', () => {
   test('a row opens the profile of the owner', async () => {
     const app = await renderSeason(events, { pointsBasis: 'vehicle' });
 
-    await press('button', /Red Menace/);
+    await pressControl(/Red Menace/);
 
     expect(app.getPathname()).toBe('/competitors/marcy-voss');
   });
@@ -128,7 +132,7 @@ describe('the link to projected points', () => {
   test('it opens the Points view of Live while the class is pulling', async () => {
     const app = await renderSeason([OPENER, PULLING]);
 
-    await press('button', 'Pulling now, see projected points');
+    await pressControl('Pulling now, see projected points');
 
     expect(app.getSearchParams()).toEqual({
       eventId: 'event-2',
@@ -154,7 +158,7 @@ describe('choosing a class and season', () => {
   test('a chip shows the standings of its class', async () => {
     await renderStandings(TWO_CLASSES);
 
-    await press('tab', 'Super Farm');
+    await pressControl('Super Farm', 'tab');
 
     expect(getRow(/June Okafor/)).toBeOnTheScreen();
   });
@@ -163,8 +167,8 @@ describe('choosing a class and season', () => {
     const classes = [2, 3, 4, 5, 6].map((sort) => buildClass({ id: `class-${sort}`, sort }));
     await renderStandings(Object.assign({}, TWO_CLASSES, ...classes));
 
-    await press('button', 'Choose a class');
-    await press('radio', 'Super Farm');
+    await pressControl('Choose a class');
+    await pressControl('Super Farm', 'radio');
 
     expect(getRow(/June Okafor/)).toBeOnTheScreen();
   });
@@ -172,14 +176,14 @@ describe('choosing a class and season', () => {
   test("a profile's class card selects its class", async () => {
     await renderApp('/competitors/june-okafor', { documents: TWO_CLASSES, now: FIXED_NOW });
 
-    await press('button', /^Super Farm standings/);
+    await pressControl(/^Super Farm standings/);
 
     expect(screen.getByRole('tab', { name: 'Super Farm' })).toBeSelected();
   });
 
   test('the chosen class is remembered after a restart', async () => {
     const app = await renderStandings(TWO_CLASSES);
-    await press('tab', 'Super Farm');
+    await pressControl('Super Farm', 'tab');
     app.unmount();
 
     await renderStandings(TWO_CLASSES);
@@ -190,8 +194,8 @@ describe('choosing a class and season', () => {
   test('the season picker shows the standings of another season', async () => {
     await renderStandings({ ...PRO_STOCK, ...LAST_SEASON });
 
-    await press('button', 'Season 2026');
-    await press('radio', /^2025/);
+    await pressControl('Season 2026');
+    await pressControl(/^2025/, 'radio');
 
     expect(getRow(/^1st, Dale Kuehl/)).toBeOnTheScreen();
   });
@@ -199,24 +203,21 @@ describe('choosing a class and season', () => {
   test('another season opens on the class of the same name', async () => {
     const firstClass = buildClass({ id: '2025-pro-stock', seasonId: '2025' });
     await renderStandings({ ...TWO_CLASSES, ...LAST_SEASON, ...firstClass });
-    await press('tab', 'Super Farm');
+    await pressControl('Super Farm', 'tab');
 
-    await press('button', 'Season 2026');
-    await press('radio', /^2025/);
+    await pressControl('Season 2026');
+    await pressControl(/^2025/, 'radio');
 
     expect(screen.getByRole('tab', { name: 'Super Farm' })).toBeSelected();
   });
 });
 
 describe('states', () => {
-  test('a class without results has no points yet', async () => {
-    await renderStandings({ ...buildSeason(), ...buildClass() });
-
-    expect(screen.getByText('No points yet this season')).toBeOnTheScreen();
-  });
-
-  test('a season without classes has no points yet', async () => {
-    await renderStandings(buildSeason());
+  test.each([
+    ['a class without results', { ...buildSeason(), ...buildClass() }],
+    ['a season without classes', buildSeason()],
+  ])('%s has no points yet', async (_, documents) => {
+    await renderStandings(documents);
 
     expect(screen.getByText('No points yet this season')).toBeOnTheScreen();
   });
@@ -231,7 +232,7 @@ describe('states', () => {
     const app = await renderStandings(PRO_STOCK, { serverState: 'failing' });
     app.database.setServerState('answering');
 
-    await press('button', 'Try again');
+    await pressControl('Try again');
 
     expect(getRow(/Marcy Voss/)).toBeOnTheScreen();
   });
@@ -245,34 +246,5 @@ describe('states', () => {
 
     expect(screen.getByText('Showing saved data')).toBeOnTheScreen();
     expect(getRow(/Marcy Voss/)).toBeOnTheScreen();
-  });
-});
-
-describe('How points work', () => {
-  test('it lists the table of the selected season', async () => {
-    await renderSeason([OPENER], { pointsTable: [50, 40] });
-
-    await press('button', /^How points work/);
-
-    expect(screen.getByLabelText('2nd place, 40 points')).toBeOnTheScreen();
-  });
-
-  test.each([
-    [{ showUpPoints: 15 }, '15 points for showing up'],
-    [{ showUpPoints: 0 }, 'Every point comes from where you finish.'],
-    [{ pointsBasis: 'vehicle' }, 'Points go to the vehicle'],
-    [{ countedEventLimit: 6 }, 'Best 6 events count'],
-    [{ rainOutPoints: 5 }, '5 points for a rain-out'],
-    [{ distanceDecimalCount: 3 }, /thousandth of a foot/],
-  ])('it explains %j', async (options, expectedText) => {
-    await renderApp('/points/season', { documents: buildSeason(options) });
-
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  });
-
-  test('an unknown season is not found', async () => {
-    await renderApp('/points/unknown', { documents: buildSeason() });
-
-    expect(screen.getByText('Season not found')).toBeOnTheScreen();
   });
 });

@@ -1,10 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
 
 import { useCompetitor } from '@src/data/competitors';
 import { combineQueries } from '@src/data/live/useLiveQuery';
 import { useCompetitorVehicles } from '@src/data/vehicles';
 import { SeasonPicker } from '@src/seasons/SeasonPicker';
 import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
+import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
 import { NotFoundState } from '@src/ui/NotFoundState';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
 import { StackScreen } from '@src/ui/Screen';
@@ -33,6 +35,9 @@ export function ProfileScreen() {
   }
 
   const query = combineQueries(competitorQuery, vehiclesQuery, seasonsQuery, seasonQuery);
+  const hero = competitor && (
+    <ProfileHero competitor={competitor} vehicles={vehiclesQuery.data ?? []} />
+  );
   const actions = (
     <>
       {competitor && <FollowButton competitor={competitor} />}
@@ -41,16 +46,15 @@ export function ProfileScreen() {
   );
   return (
     <StackScreen title="Competitor" actions={actions}>
-      <QueryBoundary query={query} hasHero>
+      {hero && query.status === 'loading' && <View style={styles.loadingHero}>{hero}</View>}
+      <QueryBoundary query={query} hasHero={!hero}>
         {() => (
           <ProfileList
             key={season?.id}
             competitorId={competitorId}
             season={season}
             profileSeason={seasonQuery.data}
-            ListHeaderComponent={
-              <ProfileHero competitor={competitor} vehicles={vehiclesQuery.data} />
-            }
+            ListHeaderComponent={hero}
             ListEmptyComponent={<NoResultsState competitor={competitor} selection={selection} />}
           />
         )}
@@ -58,3 +62,7 @@ export function ProfileScreen() {
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  loadingHero: { paddingHorizontal: SCREEN_PADDING, paddingBottom: spacing.md },
+});

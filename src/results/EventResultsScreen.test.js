@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { Share } from 'react-native';
+import { Dimensions, Share } from 'react-native';
 
 import { buildScoredClass, buildSeason } from '../../tests/support/documents';
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
@@ -84,6 +84,14 @@ describe('rows', () => {
     await renderResults(buildFinalClass([304.2], { season: { distanceDecimalCount: 3 } }));
 
     expect(screen.getByText('304.200')).toBeOnTheScreen();
+  });
+
+  test('at 200% text a row still shows its pull-off and points', async () => {
+    jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, fontScale: 2 });
+
+    await renderResults(buildFinalClass([['FP', 295], 'FP']));
+
+    expect(screen.getByText('Pull-off 295.00 · 22 pts')).toBeOnTheScreen();
   });
 
   test('a followed driver has a star', async () => {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatDate } from '@src/format/dateTime';
 import { joinPhrases } from '@src/format/text';
 import { openEvent } from '@src/navigation/routes';
-import { createThemedStyles } from '@src/theme/ThemeProvider';
+import { createThemedStyles, useTheme } from '@src/theme/ThemeProvider';
 import { spacing } from '@src/theme/metrics';
 import { Badge } from '@src/ui/Badge';
 import { Card } from '@src/ui/Card';
@@ -39,6 +39,7 @@ function DetailLine({ icon, text, color }) {
 /** `isNext` marks the season's next event, which carries a countdown. */
 export const ScheduleRow = memo(function ScheduleRow({ event, isNext, nowMs }) {
   const styles = useStyles();
+  const { isDark } = useTheme();
   const isSingleColumn = useRowWidthClass() === 'singleColumn';
   const isPast = isEventPast(event, nowMs);
   const hasResults = event.status === 'final';
@@ -52,7 +53,7 @@ export const ScheduleRow = memo(function ScheduleRow({ event, isNext, nowMs }) {
   const date = formatDate(event.date, 'long');
 
   return (
-    <Card style={[styles.card, isPast && styles.pastCard]}>
+    <Card style={[styles.card, isPast && (isDark ? styles.darkPastCard : styles.pastCard)]}>
       {event.status === 'live' && <View style={[styles.stripe, styles.liveStripe]} />}
       {isNext && <View style={[styles.stripe, styles.nextStripe]} />}
       <Touchable
@@ -94,6 +95,8 @@ export const ScheduleRow = memo(function ScheduleRow({ event, isNext, nowMs }) {
 const useStyles = createThemedStyles((colors) => ({
   card: { marginBottom: spacing.md },
   pastCard: { backgroundColor: colors.mutedSurface },
+  // The dark theme's muted surface is lighter than a card, and would make past events stand out.
+  darkPastCard: { backgroundColor: colors.background },
   stripe: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
   liveStripe: { backgroundColor: colors.live },
   nextStripe: { backgroundColor: colors.info },

@@ -1,3 +1,5 @@
+import '../../tests/support/screens/registerPickerModules';
+
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import {
   mockAndroidDialogDateChange,

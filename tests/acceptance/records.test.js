@@ -10,6 +10,7 @@ import {
 } from '../support/emulator/index.js';
 import {
   createClass,
+  createCompetitor,
   createEvent,
   createSeason,
   fillEventForm,
@@ -136,4 +137,15 @@ test('deleting an event by name takes its results away', async () => {
 
   await page.getByText('Event deleted').waitFor();
   expect(await readCollection('results')).toEqual([]);
+});
+
+test('the next event replaces a finished checklist', async () => {
+  const page = await openStaffRoute({
+    documents: buildScoredClass({ status: 'pending', entries: [] }),
+  });
+  await page.getByText('3 of 4 done').waitFor();
+
+  await createCompetitor(page, { firstName: 'Rosa', lastName: 'Muñoz', vehicleName: 'La Bestia' });
+
+  await page.getByRole('heading', { name: 'Cedar County Fair Pull' }).waitFor();
 });

@@ -11,11 +11,7 @@ export function EntriesRow({ event, entries }) {
       <BadgedRow
         icon="list"
         title="Entries"
-        subtitle={
-          entries.length > 0
-            ? formatCount(entries.length, 'entry', 'entries')
-            : 'Nobody entered yet'
-        }
+        subtitle={entries.length > 0 ? formatCount(entries.length, 'entry', 'entries') : 'None yet'}
         badge={EVENT_STATUSES[event.status]}
         hasChevron
         onPress={() => openEntries(event.id)}

@@ -16,8 +16,8 @@ export function TakeOver({ recordType, record }) {
 
   async function takeOver() {
     const isConfirmed = await confirm({
-      title: `Take over this ${recordType} from ${ownerEmail ?? 'a colleague'}?`,
-      message: 'You can then edit or delete it. They can take it back the same way.',
+      title: `Take over this ${recordType}?`,
+      message: `You can then edit or delete it, and ${ownerEmail ?? 'your colleague'} can take it back the same way.`,
       confirmTitle: 'Take over',
     });
     if (!isConfirmed) return;

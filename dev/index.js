@@ -4,6 +4,10 @@ import { registerRootComponent } from 'expo';
 import { App } from '@src/App';
 
 import { createDevServices } from './createDevServices';
+import { overrideFontScale } from './stubs/overrideFontScale';
+
+// Set by `npm run screenshots -- --text-scale`.
+if (globalThis.DRAWBAR_FONT_SCALE) overrideFontScale(globalThis.DRAWBAR_FONT_SCALE);
 
 const services = createDevServices();
 

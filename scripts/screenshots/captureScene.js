@@ -40,7 +40,7 @@ const STATE_PREPARATIONS = {
   },
 };
 
-async function openScene(scene, { width, height, themes }) {
+async function openScene(scene, { width, height, themes, textScale }) {
   const page = await createPage({
     viewport: { width, height },
     deviceScaleFactor: 2,
@@ -51,6 +51,7 @@ async function openScene(scene, { width, height, themes }) {
     if (message.type() === 'error' && !scene.state)
       console.warn(`  ${scene.name}: ${message.text()}`);
   });
+  await page.addInitScript(`globalThis.DRAWBAR_FONT_SCALE = ${textScale};`);
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
 

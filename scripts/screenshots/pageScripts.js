@@ -23,7 +23,7 @@ export async function waitForStableText({ quietMs, isLoadingExpected }) {
 /**
  * Imitates the system's text size, which react-native-web ignores. Like React Native, it honors
  * `allowFontScaling` and `maxFontSizeMultiplier`; those reach no DOM attribute, so they are read
- * from React's fiber. `fontScale` in JavaScript stays 1.
+ * from React's fiber.
  */
 export function scaleText(textScale) {
   function getElementScale(element) {

@@ -1,11 +1,39 @@
-import { Modal, ScrollView, View } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { radii, spacing } from '@src/theme/metrics';
 
 import { Text } from './Text';
+
+/**
+ * On iOS a Modal is a view controller. UIKit drops its presentation while another is being
+ * dismissed, and leaves a parent on screen that closes together with its child. An overlay is a
+ * plain view above the window, so it can open and close at any time.
+ */
+function IosOverlay({ children }) {
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+  return <FullWindowOverlay>{children}</FullWindowOverlay>;
+}
+
+function Overlay({ onRequestClose, children }) {
+  if (Platform.OS === 'ios') return <IosOverlay>{children}</IosOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onRequestClose}
+    >
+      {children}
+    </Modal>
+  );
+}
 
 /** A centered question, shown while mounted. `children` are its fields and buttons. */
 export function Dialog({ title, message, onClose, children }) {
@@ -13,7 +41,7 @@ export function Dialog({ title, message, onClose, children }) {
   const insets = useSafeAreaInsets();
   const safeArea = { marginTop: insets.top, marginBottom: insets.bottom };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Overlay onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -29,7 +57,7 @@ export function Dialog({ title, message, onClose, children }) {
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

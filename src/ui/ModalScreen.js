@@ -4,8 +4,8 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { ConfirmProvider } from './ConfirmProvider';
 
 /**
- * Covers the screen while mounted, for a task that needs the keyboard and a long list. iOS presents
- * a dialog only from the topmost modal, so this one has its own ConfirmProvider. It hides toasts.
+ * Covers the screen while mounted, for a task that needs the keyboard and a long list. It hides
+ * toasts and sheets. It has its own ConfirmProvider, so an open question closes with it.
  */
 export function ModalScreen({ onRequestClose, children }) {
   return (

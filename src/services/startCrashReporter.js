@@ -7,12 +7,21 @@ function removeIdentifiers(event) {
   event.request.clientIp = '[REDACTED]';
 }
 
-/** Starts Bugsnag so that it sends nothing but crashes, and nothing that identifies a phone. */
+/**
+ * Starts Bugsnag so that it sends nothing but crashes, and nothing that identifies a phone.
+ * Bugsnag reads the keychain as it starts, and throws if that is unavailable. The app then runs
+ * without crash reports.
+ */
 export function startCrashReporter(options) {
-  return Bugsnag.start({
-    ...options,
-    autoTrackSessions: false,
-    enabledBreadcrumbTypes: [],
-    onError: removeIdentifiers,
-  });
+  try {
+    return Bugsnag.start({
+      ...options,
+      autoTrackSessions: false,
+      enabledBreadcrumbTypes: [],
+      onError: removeIdentifiers,
+    });
+  } catch (startError) {
+    console.error('Bugsnag.start failed:', startError);
+    return { notify: (error) => console.error(error) };
+  }
 }

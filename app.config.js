@@ -19,6 +19,8 @@ export default {
   },
   android: {
     package: APPLICATION_ID,
+    // Auto Backup would copy the favorites, the staff session and the upload queue to Google Drive.
+    allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',

@@ -1,13 +1,8 @@
-import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
-const ERROR_VISIBILITY_MS = 6000;
+import { announceOnIos } from './announceOnIos';
 
-/** VoiceOver ignores `aria-live`. With `queue` the message waits for the current speech to end. */
-function announceOnIos(message) {
-  if (Platform.OS !== 'ios') return;
-  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-}
+const ERROR_VISIBILITY_MS = 6000;
 
 export function showSuccessToast(message) {
   Toast.show({ type: 'success', text1: message });

@@ -1,6 +1,7 @@
 import * as Haptics from 'expo-haptics';
 
 import { formatPull } from '@src/format/pull';
+import { announceOnIos } from '@src/ui/announceOnIos';
 import { useConfirm } from '@src/ui/ConfirmProvider';
 
 import { findHook, isCounted } from '../scoringClass';
@@ -51,6 +52,7 @@ export function useConsoleActions(scoringClass, form, dispatch) {
     const error = getFormError(form, decimalCount);
     if (error) {
       Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error);
+      announceOnIos(error);
       dispatch({ type: 'setError', error });
       return;
     }

@@ -133,6 +133,13 @@ export const scenes = [
       await getButton(page, 'Edit hook').click();
     },
   }),
+  defineConsoleScene('console-disqualified', {
+    async steps(page) {
+      await typeDistance(page, '288.15');
+      await page.getByRole('switch', { name: 'Disqualified' }).click();
+      await getButton(page, 'Out of bounds').click();
+    },
+  }),
   defineConsoleScene('console-unusual-distance', {
     steps: (page) => saveHook(page, 'Marcy Voss', '31.24'),
   }),
@@ -145,6 +152,10 @@ export const scenes = [
   }),
 
   defineConsoleScene('summary-complete', { documents: buildDocuments(ALL_RESULTS) }),
+  defineConsoleScene('summary-undo', {
+    documents: buildDocuments([...OPENING_RESULTS, 321.07, 290.4, 264.8]),
+    steps: (page) => scoreOffline(page, 'June Okafor', '270.33'),
+  }),
   defineConsoleScene('summary-final', {
     documents: buildDocuments(ALL_RESULTS, { status: 'final' }),
   }),
@@ -158,6 +169,12 @@ export const scenes = [
   }),
   defineConsoleScene('sheet-change', { steps: (page) => getButton(page, 'Change').click() }),
   defineConsoleScene('sheet-entries', { steps: (page) => getButton(page, /^All 8/).click() }),
+  defineConsoleScene('sheet-waiting-entry', {
+    async steps(page) {
+      await getButton(page, /^All 8/).click();
+      await getButton(page, /^Cole Hartwig,/).click();
+    },
+  }),
   defineConsoleScene('sheet-menu', { steps: (page) => getButton(page, 'Class actions').click() }),
   defineConsoleScene('sheet-walk-up', {
     steps: (page) => chooseClassAction(page, 'Add a walk-up entry'),
@@ -181,6 +198,12 @@ export const scenes = [
     },
   }),
 
+  defineConsoleScene('finalize-offline', {
+    async steps(page) {
+      await scoreOffline(page, 'Marcy Voss', '321.07');
+      await chooseClassAction(page, 'Finalize class');
+    },
+  }),
   defineConsoleScene('finalize', {
     path: `${CONSOLE_PATH}/finalize`,
     documents: buildDocuments(ALL_RESULTS.slice(0, 7)),

@@ -124,6 +124,15 @@ describe('saving a hook', () => {
     expect(listUploadedHooks()[1]).toMatchObject({ baseRevision: 1, voided: true });
   });
 
+  test('Undo is offered after the last hook of the class', async () => {
+    await renderScoring({ entries: [[]] });
+    await saveDistance('312.45');
+
+    await pressControl('Undo 312.45');
+
+    expectActiveDriver('Driver 1');
+  });
+
   test('Undo is withdrawn when a colleague corrects the hook', async () => {
     const app = await renderScoring();
     await saveDistance('312.45');

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { buildProvisionalResults } from '@domain/resultDocuments';
 import { isClassClosed } from '@domain/statusMoves';
+import { useConnection } from '@src/data/connection/useConnection';
 import { ResultRow } from '@src/results/ResultRow';
 import { Button } from '@src/ui/Button';
 import { RowGroup } from '@src/ui/Card';
@@ -70,6 +71,7 @@ function ResultsPreview({ scoringClass, isLastClass }) {
 
 export function FinalizeScreen() {
   const { scoringEvent, scoringClass } = useScoringClass();
+  const { isOnline } = useConnection();
 
   function renderPreview() {
     if (!scoringClass) return <NotFoundState subject="Class" />;
@@ -82,7 +84,10 @@ export function FinalizeScreen() {
   return (
     <StackScreen title={`Finalize ${scoringClass?.pullClass.name ?? 'class'}`}>
       <UploadsNotice />
-      <QueryBoundary query={scoringEvent}>{renderPreview}</QueryBoundary>
+      {/* Offline, the preview has a notice of its own. */}
+      <QueryBoundary query={scoringEvent} hasStaleNotice={isOnline}>
+        {renderPreview}
+      </QueryBoundary>
     </StackScreen>
   );
 }

@@ -121,8 +121,19 @@ describe('the leader card', () => {
     expect(screen.getByText('Points leader · 1 of 2 events')).toBeOnTheScreen();
   });
 
-  test('it shows the champion once the last event is final', async () => {
+  test('it names no champion while more events can still be scheduled', async () => {
     await renderSeason([OPENER]);
+
+    expect(screen.getByText('Points leader · after 1 event')).toBeOnTheScreen();
+  });
+
+  test('it shows the champion once the next season is current', async () => {
+    const documents = {
+      ...buildScoredSeason({ events: [OPENER], season: { isCurrent: false } }),
+      ...buildSeason({ id: 'next', year: 2027 }),
+    };
+
+    await renderApp('/standings?seasonId=season', { documents, now: FIXED_NOW });
 
     expect(screen.getByText('2026 champion')).toBeOnTheScreen();
   });

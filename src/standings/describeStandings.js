@@ -40,7 +40,9 @@ function describeMargin(leader, runnerUp, isFinished) {
 function describeProgress(events, standings) {
   if (!events) return '';
   const { completedCount, totalCount } = countSeasonEvents(events, standings);
-  return preventWrap(`${completedCount} of ${formatCount(totalCount, 'event')}`);
+  // "3 of 3 events" would claim that the season is over.
+  const prefix = completedCount < totalCount ? `${completedCount} of` : 'after';
+  return preventWrap(`${prefix} ${formatCount(totalCount, 'event')}`);
 }
 
 /** The words of the leader card, for `standings` with at least one row. */

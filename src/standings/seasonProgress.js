@@ -1,12 +1,15 @@
 const isOpenEvent = ({ status }) => status === 'scheduled' || status === 'live';
 
 /**
- * True once `season` has no event left to pull. Events fall within the season's year, so an event
- * still scheduled after it will never run. `events` is undefined until it has loaded.
+ * True once no event can be added to `season` or is left to pull: its year has ended, or staff
+ * have made a later season current. A schedule without an open event is not enough, because it may
+ * be only partly entered. `events` and `currentSeason` are undefined until they have loaded.
  */
-export function isSeasonFinished({ season, events, currentYear }) {
+export function isSeasonFinished({ season, events, currentSeason, currentYear }) {
+  // Events fall within the season's year, so one still scheduled after it will never run.
   if (season.year < currentYear) return !events?.some(({ status }) => status === 'live');
-  return Boolean(events?.length) && !events.some(isOpenEvent);
+  const isSuperseded = Boolean(currentSeason) && currentSeason.year > season.year;
+  return isSuperseded && Boolean(events) && !events.some(isOpenEvent);
 }
 
 /**

@@ -1,4 +1,5 @@
 import { useEventClassesOfEvents, useSeasonEvents } from '@src/data/events';
+import { useSeasons } from '@src/data/seasons';
 import { useNow } from '@src/ui/useNow';
 
 import { isSeasonFinished } from './seasonProgress';
@@ -12,6 +13,7 @@ const CLOCK_INTERVAL_MS = 60 * 60 * 1000;
 export function useSeasonProgress(season, classId) {
   const currentYear = new Date(useNow(CLOCK_INTERVAL_MS)).getFullYear();
   const { data: events } = useSeasonEvents(season.id);
+  const currentSeason = useSeasons().data?.find(({ isCurrent }) => isCurrent);
   const liveEvents = events?.filter(({ status }) => status === 'live') ?? [];
   const { data: eventClasses } = useEventClassesOfEvents(liveEvents.map(({ id }) => id));
   const pullingClass = eventClasses.find(
@@ -20,7 +22,7 @@ export function useSeasonProgress(season, classId) {
 
   return {
     events,
-    isFinished: isSeasonFinished({ season, events, currentYear }),
+    isFinished: isSeasonFinished({ season, events, currentSeason, currentYear }),
     pullingEvent: liveEvents.find(({ id }) => id === pullingClass?.eventId),
   };
 }

@@ -7,6 +7,7 @@ import { MonthHeader } from './MonthHeader';
 import { ScheduleRow } from './ScheduleRow';
 import { findLiveOrNextEvent, findNextEvent } from './eventTiming';
 import { buildMonthItems } from './monthItems';
+import { useRainOutEventIds } from './useRainOutEventIds';
 
 const CLOCK_INTERVAL_MS = 60000;
 
@@ -22,16 +23,25 @@ function findInitialIndex(items, events, nowMs) {
   return index > 0 ? index : undefined;
 }
 
-/** `events` are one season's, in start order. */
-export function ScheduleList({ events }) {
+/** `events` are those of `season`, in start order. */
+export function ScheduleList({ season, events }) {
   const nowMs = useNow(CLOCK_INTERVAL_MS);
   const items = useMemo(() => buildMonthItems(events), [events]);
   const nextEvent = useMemo(() => findNextEvent(events, nowMs), [events, nowMs]);
   const [initialIndex] = useState(() => findInitialIndex(items, events, nowMs));
+  const rainOutEventIds = useRainOutEventIds(season, events);
 
   function renderItem({ item }) {
     if (item.type === 'month') return <MonthHeader title={item.title} />;
-    return <ScheduleRow event={item.event} isNext={item.event === nextEvent} nowMs={nowMs} />;
+    const { event } = item;
+    return (
+      <ScheduleRow
+        event={event}
+        isNext={event === nextEvent}
+        hasResults={event.status === 'final' || rainOutEventIds.includes(event.id)}
+        nowMs={nowMs}
+      />
+    );
   }
 
   return (

@@ -37,15 +37,14 @@ function DetailLine({ icon, text, color }) {
 }
 
 /** `isNext` marks the season's next event, which carries a countdown. */
-export const ScheduleRow = memo(function ScheduleRow({ event, isNext, nowMs }) {
+export const ScheduleRow = memo(function ScheduleRow({ event, isNext, hasResults, nowMs }) {
   const styles = useStyles();
   const { isDark } = useTheme();
   const isSingleColumn = useRowWidthClass() === 'singleColumn';
   const isPast = isEventPast(event, nowMs);
-  const hasResults = event.status === 'final';
-  const hasCornerLink = hasResults && !isSingleColumn;
   const color = isPast ? 'secondaryText' : 'text';
   const badge = getBadge(event, isNext, nowMs);
+  const hasCornerLink = hasResults && !badge && !isSingleColumn;
   const notice = isPast ? '' : event.notice;
   const venue = formatVenue(event);
   const times = formatEventTimes(event);

@@ -25,7 +25,7 @@ export function ScheduleScreen() {
         />
       );
     }
-    return <ScheduleList key={season.id} events={eventsQuery.data} />;
+    return <ScheduleList key={season.id} season={season} events={eventsQuery.data} />;
   }
 
   return (

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { FIXED_NOW, buildEvent, buildSeason } from '../../tests/support/documents';
+import { FIXED_NOW, buildEvent, buildEventClass, buildSeason } from '../../tests/support/documents';
 import { setPhoneZone } from '../../tests/support/phoneZone';
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
 import { lightColors } from '../theme/colors';
@@ -94,6 +94,35 @@ describe('rows', () => {
 
   test('a past event without results has no Results link', async () => {
     await renderSchedule([{ date: '2026-07-04', status: 'cancelled' }]);
+
+    expect(screen.queryByRole('link')).toBeNull();
+  });
+});
+
+describe('a cancelled event', () => {
+  function renderCancelledEvent({ classStatus, rainOutPoints }) {
+    const documents = {
+      ...buildSeason({ rainOutPoints }),
+      ...buildEvent({ status: 'cancelled' }),
+      ...buildEventClass({ status: classStatus }),
+    };
+    return renderApp('/schedule', { documents, now: FIXED_NOW });
+  }
+
+  test('has a Results link when it gave rain-out points', async () => {
+    await renderCancelledEvent({ classStatus: 'cancelled', rainOutPoints: 5 });
+
+    expect(screen.getByRole('link', { name: /^Results of/ })).toBeOnTheScreen();
+  });
+
+  test('has no Results link when it was cancelled in advance', async () => {
+    await renderCancelledEvent({ classStatus: 'pending', rainOutPoints: 5 });
+
+    expect(screen.queryByRole('link')).toBeNull();
+  });
+
+  test('has no Results link in a season without rain-out points', async () => {
+    await renderCancelledEvent({ classStatus: 'cancelled', rainOutPoints: 0 });
 
     expect(screen.queryByRole('link')).toBeNull();
   });

@@ -6,9 +6,10 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 const renderTabBar = (props) => <TabBar {...props} />;
 
+/** Android's Back returns to the previous tab, so a link from one tab to another can be undone. */
 export function TabsLayout() {
   return (
-    <Tabs tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
+    <Tabs backBehavior="history" tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
       {Object.entries(TABS).map(([name, { title }]) => (
         <Tabs.Screen key={name} name={name} options={{ title }} />
       ))}

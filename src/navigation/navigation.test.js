@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { StatusBar } from 'react-native';
 
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
@@ -11,6 +12,17 @@ test('the tab bar opens a tab', async () => {
   await advanceTime();
 
   expect(app.getPathname()).toBe('/schedule');
+});
+
+test('Back returns to the previous tab', async () => {
+  const app = await renderApp('/standings');
+  fireEvent.press(screen.getByRole('tab', { name: 'Schedule' }));
+  await advanceTime();
+
+  act(() => router.back());
+  await advanceTime();
+
+  expect(app.getPathname()).toBe('/standings');
 });
 
 test('an unknown link shows the not-found screen', async () => {

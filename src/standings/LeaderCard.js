@@ -5,12 +5,14 @@ import { HeroCard } from '@src/ui/HeroCard';
 import { Icon } from '@src/ui/Icon';
 import { Stat } from '@src/ui/Stat';
 import { Text } from '@src/ui/Text';
+import { useRowWidthClass } from '@src/ui/useRowWidthClass';
 
 /** `leader` is the result of describeLeader. */
 export function LeaderCard({ leader, isChampion }) {
+  const isSingleColumn = useRowWidthClass() === 'singleColumn';
   return (
-    <HeroCard accessible style={styles.card}>
-      <View style={styles.names}>
+    <HeroCard accessible style={[styles.card, !isSingleColumn && styles.row]}>
+      <View style={[styles.names, !isSingleColumn && styles.namesBesidePoints]}>
         <View style={styles.overline}>
           {isChampion && <Icon name="trophy" size={14} color="first" />}
           <Text variant="overline" color="first" style={styles.overlineText}>
@@ -26,25 +28,18 @@ export function LeaderCard({ leader, isChampion }) {
         value={leader.points}
         label="Points"
         variant="figureLarge"
-        align="right"
+        align={isSingleColumn ? 'left' : 'right'}
         isOnHero
-        style={styles.points}
       />
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: 14,
-  },
-  // With large text the points no longer fit beside this width, and wrap under the names.
-  names: { flexGrow: 1, flexBasis: 176, gap: 2 },
-  points: { marginLeft: 'auto' },
+  card: { gap: spacing.sm, paddingVertical: 14 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  names: { gap: 2 },
+  namesBesidePoints: { flex: 1 },
   overline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   overlineText: { flexShrink: 1 },
 });

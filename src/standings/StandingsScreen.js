@@ -5,15 +5,15 @@ import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
 import { IconButton } from '@src/ui/IconButton';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
 import { TabScreen } from '@src/ui/Screen';
+import { useRowWidthClass } from '@src/ui/useRowWidthClass';
 
 import { SeasonStandings } from './SeasonStandings';
-import { useHasColumns } from './tableColumns';
 
 export function StandingsScreen() {
   const selection = useSelectedSeason();
   const { season, seasonsQuery } = selection;
-  // Without room for the columns the title line has none for this shortcut to the footer's link.
-  const hasRulesButton = useHasColumns() && Boolean(season);
+  // A narrow title line has no room for this shortcut to the footer's link.
+  const hasRulesButton = useRowWidthClass() === 'regular' && Boolean(season);
 
   const actions = (
     <>

@@ -2,23 +2,25 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFavorites } from '@src/competitors/useFavorites';
+import { openLive } from '@src/navigation/routes';
 import { spacing } from '@src/theme/metrics';
+import { LiveLink } from '@src/ui/LiveLink';
 import { VirtualList } from '@src/ui/VirtualList';
+import { useRowWidthClass } from '@src/ui/useRowWidthClass';
 
 import { LeaderCard } from './LeaderCard';
-import { ProjectedPointsLink } from './ProjectedPointsLink';
 import { StandingsFooter } from './StandingsFooter';
 import { StandingsRow } from './StandingsRow';
 import { TableHeader } from './TableHeader';
 import { describeLeader } from './describeStandings';
-import { useHasColumns } from './tableColumns';
 
 /** `standings` has at least one row. `progress` is the result of useSeasonProgress. */
 export function StandingsTable({ standings, season, progress }) {
   const { classId, pointsBasis, rows } = standings;
   const { events, isFinished, pullingEvent } = progress;
   const { favoriteIds } = useFavorites();
-  const hasColumns = useHasColumns();
+  // In a narrower row, events and wins go under the name.
+  const hasColumns = useRowWidthClass() === 'regular';
 
   // The list stays mounted across classes so that it recycles its rows.
   const list = useRef(null);
@@ -49,7 +51,13 @@ export function StandingsTable({ standings, season, progress }) {
             leader={describeLeader({ standings, season, events, isFinished })}
             isChampion={isFinished}
           />
-          {pullingEvent && <ProjectedPointsLink eventId={pullingEvent.id} classId={classId} />}
+          {pullingEvent && (
+            <LiveLink
+              title="Pulling now"
+              actionTitle="See projected points"
+              onPress={() => openLive({ eventId: pullingEvent.id, classId, view: 'points' })}
+            />
+          )}
           <TableHeader pointsBasis={pointsBasis} hasColumns={hasColumns} />
         </View>
       }

@@ -8,6 +8,7 @@ import { spacing } from '@src/theme/metrics';
 import { Card } from '@src/ui/Card';
 import { ListRow } from '@src/ui/ListRow';
 import { Stat } from '@src/ui/Stat';
+import { useRowWidthClass } from '@src/ui/useRowWidthClass';
 
 import { PointsChart } from './PointsChart';
 
@@ -26,6 +27,7 @@ export function ClassSummaryCard({ summary: { pullClass, row, totals }, season }
     describeRow(row).gap,
     describeBestPull(row, season.distanceDecimalCount),
   );
+  const statStyle = useRowWidthClass() === 'singleColumn' ? styles.wideStat : styles.stat;
   const params = { seasonId: season.id, classId: pullClass.id };
   return (
     <Card style={styles.card}>
@@ -41,11 +43,11 @@ export function ClassSummaryCard({ summary: { pullClass, row, totals }, season }
           <Stat
             label={row.isShared ? 'Tied' : 'Rank'}
             value={formatOrdinal(row.rank)}
-            style={styles.stat}
+            style={statStyle}
           />
-          <Stat label="Points" value={row.points} style={styles.stat} />
-          <Stat label="Wins" value={row.winCount} style={styles.stat} />
-          <Stat label="Events" value={row.eventCount} style={styles.stat} />
+          <Stat label="Points" value={row.points} style={statStyle} />
+          <Stat label="Wins" value={row.winCount} style={statStyle} />
+          <Stat label="Events" value={row.eventCount} style={statStyle} />
         </View>
         {totals.length > 1 && <PointsChart totals={totals} />}
       </View>
@@ -58,4 +60,5 @@ const styles = StyleSheet.create({
   body: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingBottom: spacing.md },
   stats: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   stat: { flexGrow: 1, minWidth: '24%', paddingRight: spacing.sm },
+  wideStat: { width: '50%' },
 });

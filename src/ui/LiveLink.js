@@ -1,28 +1,28 @@
 import { View } from 'react-native';
 
-import { openLive } from '@src/navigation/routes';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, radii, spacing } from '@src/theme/metrics';
-import { Icon } from '@src/ui/Icon';
-import { Text } from '@src/ui/Text';
-import { Touchable } from '@src/ui/Touchable';
 
-/** Leads to the Points view of Live while the class is pulling at the event. */
-export function ProjectedPointsLink({ eventId, classId }) {
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** A tinted bar that says what is happening now (`title`) and where it leads (`actionTitle`). */
+export function LiveLink({ title, actionTitle, onPress, style }) {
   const styles = useStyles();
   return (
     <Touchable
-      label="Pulling now, see projected points"
-      onPress={() => openLive({ eventId, classId, view: 'points' })}
-      style={styles.link}
+      label={`${title}, ${actionTitle.toLowerCase()}`}
+      onPress={onPress}
+      style={[styles.link, style]}
     >
       <Icon name="radio" size={18} color="accent" />
       <View style={styles.texts}>
-        <Text variant="label" color="accent">
-          Pulling now
+        <Text variant="label" color="accent" style={styles.title}>
+          {title}
         </Text>
         <Text variant="secondaryStrong" color="accent">
-          See projected points
+          {actionTitle}
         </Text>
       </View>
       <Icon name="chevron-forward" size={16} color="accent" />
@@ -41,6 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.button,
     backgroundColor: colors.accentTint,
   },
+  title: { flexShrink: 1 },
   texts: {
     flex: 1,
     flexDirection: 'row',

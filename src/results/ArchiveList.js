@@ -36,7 +36,7 @@ function renderItem({ item }) {
 }
 
 /** Final `events` by month, newest first. With `hasHero` the first one is a card above the rest. */
-export function ArchiveList({ events, hasHero }) {
+export function ArchiveList({ events, hasHero, header }) {
   const items = useMemo(
     () => buildMonthItems(hasHero ? events.slice(1) : events),
     [events, hasHero],
@@ -46,7 +46,12 @@ export function ArchiveList({ events, hasHero }) {
       data={items}
       renderItem={renderItem}
       getItemType={getItemType}
-      ListHeaderComponent={hasHero ? <LatestEventCard event={events[0]} /> : null}
+      ListHeaderComponent={
+        <>
+          {header}
+          {hasHero && <LatestEventCard event={events[0]} />}
+        </>
+      }
     />
   );
 }

@@ -55,6 +55,19 @@ test('an event opens Event results', async () => {
   expect(app.getPathname()).toBe('/events/spring/results');
 });
 
+test.each([
+  ['above the archive', DOCUMENTS],
+  ['before any event is final', buildSeason()],
+])('a live event links to its results so far %s', async (_, documents) => {
+  const liveEvent = buildEvent({ id: 'tonight', name: 'Night Pull', status: 'live' });
+  const app = await renderApp('/results', { documents: { ...documents, ...liveEvent } });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Night Pull, results so far' }));
+  await advanceTime();
+
+  expect(app.getPathname()).toBe('/events/tonight/results');
+});
+
 test('lists the season that the route names', async () => {
   const documents = {
     ...DOCUMENTS,
@@ -77,6 +90,7 @@ test.each([
   ['name', 'harvest', 'Harvest Pull'],
   ['venue', 'legion', 'Spring Pull'],
   ['city', 'viroqua', 'Summer Pull'],
+  ['city and state', 'Viroqua, IA', 'Summer Pull'],
   ['a name with a typo', 'harvist', 'Harvest Pull'],
 ])('searches by %s', async (_, queryText, expectedName) => {
   await renderApp('/results', { documents: DOCUMENTS });

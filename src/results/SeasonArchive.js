@@ -1,14 +1,17 @@
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { openTab } from '@src/navigation/routes';
 import { NoMatchesState } from '@src/search/NoMatchesState';
 import { useSearch } from '@src/search/useSearch';
+import { SCREEN_PADDING } from '@src/theme/metrics';
 import { EmptyState } from '@src/ui/EmptyState';
 import { SearchField } from '@src/ui/SearchField';
 
 import { ArchiveList } from './ArchiveList';
+import { LiveEventLinks } from './LiveEventLinks';
 
-const getSearchTexts = (event) => [event.name, event.venueName, event.city];
+const getSearchTexts = (event) => [event.name, event.venueName, event.city, event.state];
 
 /** The searchable final events among one season's `events`, which are in start order. */
 export function SeasonArchive({ season, events, queryText, onChangeQuery }) {
@@ -25,15 +28,18 @@ export function SeasonArchive({ season, events, queryText, onChangeQuery }) {
 
   if (finalEvents.length === 0) {
     return (
-      <EmptyState
-        icon="podium-outline"
-        title="No results yet this season"
-        message="Each event appears here as soon as its last class is final."
-        action={{
-          title: 'See the schedule',
-          onPress: () => openTab({ pathname: '/schedule', params: { seasonId: season.id } }),
-        }}
-      />
+      <>
+        <LiveEventLinks events={events} style={styles.linkAboveEmptyState} />
+        <EmptyState
+          icon="podium-outline"
+          title="No results yet this season"
+          message="Each event appears here as soon as its last class is final."
+          action={{
+            title: 'See the schedule',
+            onPress: () => openTab({ pathname: '/schedule', params: { seasonId: season.id } }),
+          }}
+        />
+      </>
     );
   }
   return (
@@ -44,10 +50,23 @@ export function SeasonArchive({ season, events, queryText, onChangeQuery }) {
         onChangeText={onChangeQuery}
       />
       {matchingEvents.length === 0 ? (
-        <NoMatchesState queryText={queryText} onClear={() => onChangeQuery('')} />
+        <NoMatchesState
+          queryText={queryText}
+          hint={`This searches the finished events of ${season.year}. Drivers are under More.`}
+          onClear={() => onChangeQuery('')}
+        />
       ) : (
-        <ArchiveList key={season.id} events={matchingEvents} hasHero={queryText.trim() === ''} />
+        <ArchiveList
+          key={season.id}
+          events={matchingEvents}
+          hasHero={queryText.trim() === ''}
+          header={<LiveEventLinks events={events} />}
+        />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  linkAboveEmptyState: { marginHorizontal: SCREEN_PADDING },
+});

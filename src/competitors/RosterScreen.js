@@ -26,6 +26,8 @@ function SearchableRoster({ drivers }) {
     [isSearching, matches, favoriteIds],
   );
   const initials = items.map((item) => item.initial).filter(Boolean);
+  // Following a driver adds a row at the top. The anchor keeps the tapped row under the finger.
+  const scrollAnchor = useMemo(() => ({ disabled: isSearching }), [isSearching]);
 
   function changeQuery(text) {
     setQueryText(text);
@@ -48,7 +50,7 @@ function SearchableRoster({ drivers }) {
         <NoMatchesState queryText={queryText} onClear={() => changeQuery('')} />
       ) : (
         <View style={styles.listWithIndex}>
-          <DriverList ref={list} items={items} />
+          <DriverList ref={list} items={items} maintainVisibleContentPosition={scrollAnchor} />
           {initials.length > 1 && <LetterIndex letters={initials} onSelect={scrollToInitial} />}
         </View>
       )}

@@ -120,6 +120,15 @@ describe('Following', () => {
     expect(getListedNames()).toEqual(['Sam Dunn']);
   });
 
+  test('the list leads to the roster', async () => {
+    await AsyncStorage.setItem('favorites:v1', '["ike"]');
+    const app = await renderApp('/following', { documents });
+
+    await pressButton('Find more drivers');
+
+    expect(app.getPathname()).toBe('/competitors');
+  });
+
   test('unfollowing the last driver shows the empty state', async () => {
     await AsyncStorage.setItem('favorites:v1', '["ike"]');
     await renderApp('/following', { documents });

@@ -129,6 +129,13 @@ describe('a class that is pulling', () => {
     expect(getRow(/^Event 2.*2nd place.*19 points, Provisional$/)).toBeOnTheScreen();
   });
 
+  test('the lesser of a driver\'s two pulls is marked "Not counted"', async () => {
+    await renderProfile(buildSeasonWith('pulling', { ...voss(290), vehicle: 'Plan B' }));
+
+    expect(getRow(/^Event 2.*Red Menace.*22 points, Provisional$/)).toBeOnTheScreen();
+    expect(getRow(/^Event 2.*Plan B.*19 points, Not counted$/)).toBeOnTheScreen();
+  });
+
   test('finalizing it counts the row', async () => {
     const app = await renderProfile(buildSeasonWith('pulling', kuehl(310)));
 

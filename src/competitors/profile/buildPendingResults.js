@@ -1,3 +1,5 @@
+import { compareResultOrder } from '@domain/countedResults';
+import { getRowFields } from '@domain/pointsBasis';
 import { buildProvisionalResults } from '@domain/resultDocuments';
 
 function isSameEventClass(first, second) {
@@ -30,15 +32,33 @@ function buildEmptyResult(entry, event, classStatus) {
   };
 }
 
+/** Whether another of `classResults` scores instead of `result`, as with a second vehicle. */
+function hasBetterResult(result, classResults, season) {
+  if (result.exhibition || result.pulls.length === 0) return false;
+  const { idField } = getRowFields(season);
+  return classResults.some(
+    (other) =>
+      other[idField] === result[idField] &&
+      compareResultOrder(other, result) < 0 &&
+      !other.exhibition,
+  );
+}
+
 function buildProvisionalResult({ entry, event, season, liveData }) {
-  const result = buildProvisionalResults({
+  const classResults = buildProvisionalResults({
     season,
     event,
     pullClass: { id: entry.classId },
     entries: liveData.entries.filter((otherEntry) => isSameEventClass(otherEntry, entry)),
     hooks: liveData.hooks.filter((hook) => isSameEventClass(hook, entry)),
-  }).find(({ entryId }) => entryId === entry.id);
-  return result && { ...result, stage: 'pulling' };
+  });
+  const result = classResults.find(({ entryId }) => entryId === entry.id);
+  if (!result) return null;
+  return {
+    ...result,
+    stage: 'pulling',
+    isOutscored: hasBetterResult(result, classResults, season),
+  };
 }
 
 /**

@@ -69,6 +69,7 @@ export function buildProfileSeason({
     const items = buildPointsHistory({ standings, results: classResults }).map((item) => ({
       ...item,
       className: pullClass.name,
+      countStatus: item.isOutscored ? 'notCounted' : item.countStatus,
     }));
     return { items, summaries: buildSummaries({ pullClass, standings, items, competitorId }) };
   });

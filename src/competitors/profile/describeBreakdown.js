@@ -49,7 +49,7 @@ function explainCount(item, { countedEventLimit }) {
   if (!hasResult(item)) return 'This class hasn’t been scored yet.';
   switch (item.countStatus) {
     case 'provisional':
-      return 'Place and points can change, and count once the class is final.';
+      return 'Place and points can change until the class is final.';
     case 'notCounted':
       return 'Only the better finish in a class counts at each event.';
     case 'dropped':

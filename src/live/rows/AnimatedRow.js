@@ -13,7 +13,7 @@ import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { SCREEN_PADDING } from '@src/theme/metrics';
 import { Card } from '@src/ui/Card';
 
-import { FLASH_DURATION_MS, useFlash } from './useFlash';
+import { FLASH_DURATION_MS } from './useFlashingIds';
 
 /** Reanimated skips it when the phone asks for reduced motion. */
 export const SLIDE_TRANSITION = LinearTransition.duration(350);
@@ -34,10 +34,9 @@ function Flash() {
   return <Animated.View testID="row-flash" style={[styles.flash, fadeStyle]} />;
 }
 
-/** A row of AnimatedRowGroup. It slides when its index changes, and flashes when `changeKey` does. */
-export function AnimatedRow({ changeKey, children }) {
+/** A row of AnimatedRowGroup. It slides when its index changes. A new `changeKey` restarts a flash. */
+export function AnimatedRow({ isFlashing, changeKey, children }) {
   const styles = useStyles();
-  const isFlashing = useFlash(changeKey);
   return (
     <Animated.View layout={SLIDE_TRANSITION} style={[styles.row, isFlashing && styles.raisedRow]}>
       {isFlashing && <Flash key={changeKey} />}

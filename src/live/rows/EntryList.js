@@ -5,6 +5,7 @@ import { AnimatedRowGroup } from './AnimatedRow';
 import { EntryRow } from './EntryRow';
 import { describeEntryRows } from './describeEntryRows';
 import { useDeferredPositions } from './useDeferredPositions';
+import { useFlashingIds } from './useFlashingIds';
 
 /** The running order or the leaderboard of a class. */
 export function EntryList({
@@ -30,6 +31,7 @@ export function EntryList({
     [liveClass, isLeaderboard, isIdle, favoriteIds, decimalCount, trackLengthFt],
   );
   const rows = useDeferredPositions(latestRows);
+  const flashingIds = useFlashingIds(latestRows, isCurrent);
 
   return (
     <AnimatedRowGroup>
@@ -37,7 +39,7 @@ export function EntryList({
         <EntryRow
           key={id}
           {...row}
-          changeKey={isCurrent ? row.changeKey : null}
+          isFlashing={flashingIds.includes(id)}
           isLeaderboard={isLeaderboard}
           isTextLarge={isTextLarge}
           seasonId={season.id}

@@ -120,6 +120,15 @@ describe('rows', () => {
     );
   });
 
+  test('a lost connection renders no row', () => {
+    render(createList({ entries: [310, 290] }));
+    ListRow.mockClear();
+
+    screen.rerender(createList({ entries: [310, 290], isCurrent: false }));
+
+    expect(getRenderedTitles()).toEqual([]);
+  });
+
   test('a new leader’s row renders before the rows that it displaces', () => {
     render(createList({ entries: [310, 290, []] }));
     ListRow.mockClear();

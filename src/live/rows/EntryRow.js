@@ -39,7 +39,7 @@ export const EntryRow = memo(function EntryRow({ isLeaderboard, isTextLarge, sea
   const { trailing, footer } = renderOutcomeSlots(row, isTextLarge);
 
   return (
-    <AnimatedRow changeKey={row.changeKey}>
+    <AnimatedRow isFlashing={row.isFlashing} changeKey={row.changeKey}>
       <ListRow
         title={row.title}
         subtitle={row.subtitle}

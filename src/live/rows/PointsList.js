@@ -13,10 +13,11 @@ import { AnimatedRow, AnimatedRowGroup } from './AnimatedRow';
 import { describePointsRows } from './describePointsRows';
 import { renderFigureSlots } from './figureSlots';
 import { useDeferredPositions } from './useDeferredPositions';
+import { useFlashingIds } from './useFlashingIds';
 
 const PointsRow = memo(function PointsRow({ isTextLarge, seasonId, ...row }) {
   return (
-    <AnimatedRow changeKey={row.changeKey}>
+    <AnimatedRow isFlashing={row.isFlashing} changeKey={row.changeKey}>
       <ListRow
         title={row.title}
         subtitle={row.subtitle}
@@ -42,6 +43,7 @@ function PointsRows({ standings, event, season, liveClass, favoriteIds, isCurren
     [standings, season, event, liveClass, favoriteIds],
   );
   const rows = useDeferredPositions(latestRows);
+  const flashingIds = useFlashingIds(latestRows, isCurrent);
 
   if (rows.length === 0) {
     return (
@@ -58,7 +60,7 @@ function PointsRows({ standings, event, season, liveClass, favoriteIds, isCurren
         <PointsRow
           key={id}
           {...row}
-          changeKey={isCurrent ? row.changeKey : null}
+          isFlashing={flashingIds.includes(id)}
           isTextLarge={isTextLarge}
           seasonId={season.id}
         />

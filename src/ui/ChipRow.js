@@ -12,15 +12,16 @@ import { Touchable } from './Touchable';
 import { useDisclosure } from './useDisclosure';
 
 const MAX_COUNT_WITHOUT_SHEET = 6;
+const SHEET_BUTTON_SPACE = spacing.sm + MIN_TOUCH_SIZE + SCREEN_PADDING;
 
-function Chip({ label, detail, isSelected, ...props }) {
+function Chip({ label, detail, isSelected, maxWidth, ...props }) {
   const styles = useStyles();
   return (
     <Touchable
       role="tab"
       label={joinPhrases(label, detail)}
       aria-selected={isSelected}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, isSelected && styles.selectedChip, { maxWidth }]}
       {...props}
     >
       <Text variant="label" color={isSelected ? 'onBrand' : 'text'}>
@@ -44,6 +45,8 @@ export function ChipRow({ options, value, onChange, sheetTitle = 'Choose a class
   const sheet = useDisclosure();
   const scrollView = useRef(null);
   const { width: windowWidth } = useWindowDimensions();
+  const hasSheetButton = options.length > MAX_COUNT_WITHOUT_SHEET;
+  const visibleWidth = windowWidth - (hasSheetButton ? SHEET_BUTTON_SPACE : 0);
   const [centersByValue, setCentersByValue] = useState({});
   const selectedCenter = centersByValue[value];
 
@@ -53,8 +56,8 @@ export function ChipRow({ options, value, onChange, sheetTitle = 'Choose a class
 
   useEffect(() => {
     if (selectedCenter === undefined) return;
-    scrollView.current.scrollTo({ x: Math.max(0, selectedCenter - windowWidth / 2) });
-  }, [selectedCenter, windowWidth]);
+    scrollView.current.scrollTo({ x: Math.max(0, selectedCenter - visibleWidth / 2) });
+  }, [selectedCenter, visibleWidth]);
 
   return (
     <View style={styles.row}>
@@ -71,12 +74,13 @@ export function ChipRow({ options, value, onChange, sheetTitle = 'Choose a class
             label={option.label}
             detail={option.detail}
             isSelected={option.value === value}
+            maxWidth={visibleWidth - 2 * SCREEN_PADDING}
             onPress={() => onChange(option.value)}
             onLayout={({ nativeEvent }) => recordCenter(option.value, nativeEvent.layout)}
           />
         ))}
       </ScrollView>
-      {options.length > MAX_COUNT_WITHOUT_SHEET && (
+      {hasSheetButton && (
         <IconButton
           icon="list"
           label={sheetTitle}

@@ -5,14 +5,14 @@ import { HeroCard } from '@src/ui/HeroCard';
 import { Icon } from '@src/ui/Icon';
 import { Stat } from '@src/ui/Stat';
 import { Text } from '@src/ui/Text';
-import { useRowWidthClass } from '@src/ui/useRowWidthClass';
+import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
 /** `leader` is the result of describeLeader. */
 export function LeaderCard({ leader, isChampion }) {
-  const isSingleColumn = useRowWidthClass() === 'singleColumn';
+  const isTextLarge = useIsTextLarge();
   return (
-    <HeroCard accessible style={[styles.card, !isSingleColumn && styles.row]}>
-      <View style={[styles.names, !isSingleColumn && styles.namesBesidePoints]}>
+    <HeroCard accessible style={[styles.card, !isTextLarge && styles.row]}>
+      <View style={[styles.names, !isTextLarge && styles.namesBesidePoints]}>
         <View style={styles.overline}>
           {isChampion && <Icon name="trophy" size={14} color="first" />}
           <Text variant="overline" color="first" style={styles.overlineText}>
@@ -28,7 +28,7 @@ export function LeaderCard({ leader, isChampion }) {
         value={leader.points}
         label="Points"
         variant="figureLarge"
-        align={isSingleColumn ? 'left' : 'right'}
+        align={isTextLarge ? 'left' : 'right'}
         isOnHero
       />
     </HeroCard>

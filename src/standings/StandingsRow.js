@@ -22,10 +22,13 @@ export const StandingsRow = memo(function StandingsRow({
   row,
   seasonId,
   pointsBasis,
-  hasColumns,
+  widthClass,
   isStarred,
   isLast,
 }) {
+  // A narrow row has events and wins under the name, and a single column the points as well.
+  const hasColumns = widthClass === 'regular';
+  const isSingleColumn = widthClass === 'singleColumn';
   const { rank, names, gap, tieBreak, events, wins } = describeRow(row);
   // A vehicle's row always names its drivers. A driver's row has the gap in place of the vehicle.
   const hasNames = pointsBasis === 'vehicle' || !gap;
@@ -49,6 +52,7 @@ export const StandingsRow = memo(function StandingsRow({
         }
         footer={
           <>
+            {isSingleColumn && <Text variant="figure">{points}</Text>}
             {Boolean(details) && (
               <Text variant="secondary" color="secondaryText">
                 {details}
@@ -62,13 +66,15 @@ export const StandingsRow = memo(function StandingsRow({
           </>
         }
         trailing={
-          <View style={columnStyles.columns}>
-            {hasColumns && <CountCell style={columnStyles.events}>{row.eventCount}</CountCell>}
-            {hasColumns && <CountCell style={columnStyles.wins}>{row.winCount}</CountCell>}
-            <Text variant="figure" align="right" style={columnStyles.points}>
-              {row.points}
-            </Text>
-          </View>
+          !isSingleColumn && (
+            <View style={columnStyles.columns}>
+              {hasColumns && <CountCell style={columnStyles.events}>{row.eventCount}</CountCell>}
+              {hasColumns && <CountCell style={columnStyles.wins}>{row.winCount}</CountCell>}
+              <Text variant="figure" align="right" style={columnStyles.points}>
+                {row.points}
+              </Text>
+            </View>
+          )
         }
       />
     </CardSlice>

@@ -19,8 +19,7 @@ export function StandingsTable({ standings, season, progress }) {
   const { classId, pointsBasis, rows } = standings;
   const { events, isFinished, pullingEvent } = progress;
   const { favoriteIds } = useFavorites();
-  // In a narrower row, events and wins go under the name.
-  const hasColumns = useRowWidthClass() === 'regular';
+  const widthClass = useRowWidthClass();
 
   // The list stays mounted across classes so that it recycles its rows.
   const list = useRef(null);
@@ -40,7 +39,7 @@ export function StandingsTable({ standings, season, progress }) {
           row={item}
           seasonId={season.id}
           pointsBasis={pointsBasis}
-          hasColumns={hasColumns}
+          widthClass={widthClass}
           isStarred={isFollowed(item)}
           isLast={index === rows.length - 1}
         />
@@ -58,7 +57,7 @@ export function StandingsTable({ standings, season, progress }) {
               onPress={() => openLive({ eventId: pullingEvent.id, classId, view: 'points' })}
             />
           )}
-          <TableHeader pointsBasis={pointsBasis} hasColumns={hasColumns} />
+          <TableHeader pointsBasis={pointsBasis} widthClass={widthClass} />
         </View>
       }
       ListFooterComponent={<StandingsFooter standings={standings} season={season} />}

@@ -14,15 +14,18 @@ function ColumnLabel(props) {
 }
 
 /** Hidden from screen readers, because each row's label names its own figures. */
-export function TableHeader({ pointsBasis, hasColumns }) {
+export function TableHeader({ pointsBasis, widthClass }) {
   const styles = useStyles();
+  const hasColumns = widthClass === 'regular';
   return (
     <CardSlice isFirst aria-hidden style={styles.header}>
       <ColumnLabel>{SUBJECT_LABELS[pointsBasis]}</ColumnLabel>
       <View style={columnStyles.columns}>
         {hasColumns && <ColumnLabel style={columnStyles.events}>Events</ColumnLabel>}
         {hasColumns && <ColumnLabel style={columnStyles.wins}>Wins</ColumnLabel>}
-        <ColumnLabel style={columnStyles.points}>Pts</ColumnLabel>
+        {widthClass !== 'singleColumn' && (
+          <ColumnLabel style={columnStyles.points}>Pts</ColumnLabel>
+        )}
       </View>
     </CardSlice>
   );

@@ -9,8 +9,7 @@ import Animated, {
 
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
-
-import { useIsTextLarge } from './useIsTextLarge';
+import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
 const STICKY_INDEXES = [1];
 const FADE_DISTANCE = 32;

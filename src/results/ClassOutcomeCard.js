@@ -6,7 +6,7 @@ import { Card } from '@src/ui/Card';
 import { HeroCard } from '@src/ui/HeroCard';
 import { Icon } from '@src/ui/Icon';
 import { Text } from '@src/ui/Text';
-import { useRowWidthClass } from '@src/ui/useRowWidthClass';
+import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
 import { describeMissingWinner, describeWin, formatWinnerNames } from './classResults';
 
@@ -16,7 +16,7 @@ const WINNER_COLORS = { overline: 'first', title: 'onHero', detail: 'onHeroSecon
 const PLAIN_COLORS = { overline: 'secondaryText', title: 'text', detail: 'secondaryText' };
 
 function Outcome({ overline, title, detail, colors, children }) {
-  const hasIcon = useRowWidthClass() !== 'singleColumn';
+  const hasIcon = !useIsTextLarge();
   return (
     <View
       accessible

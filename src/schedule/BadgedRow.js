@@ -3,17 +3,17 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '@src/theme/metrics';
 import { Badge } from '@src/ui/Badge';
 import { ListRow } from '@src/ui/ListRow';
-import { useRowWidthClass } from '@src/ui/useRowWidthClass';
+import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
 /** A ListRow with an optional `badge` (Badge's props) before `trailing`, or at large text under the title. */
 export function BadgedRow({ badge, trailing, ...props }) {
-  const isSingleColumn = useRowWidthClass() === 'singleColumn';
+  const isTextLarge = useIsTextLarge();
   return (
     <ListRow
-      footer={badge && isSingleColumn && <Badge {...badge} style={styles.footerBadge} />}
+      footer={badge && isTextLarge && <Badge {...badge} style={styles.footerBadge} />}
       trailing={
         <>
-          {badge && !isSingleColumn && <Badge {...badge} />}
+          {badge && !isTextLarge && <Badge {...badge} />}
           {trailing}
         </>
       }

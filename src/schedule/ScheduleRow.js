@@ -12,7 +12,7 @@ import { Icon } from '@src/ui/Icon';
 import { EVENT_STATUSES } from '@src/ui/StatusBadge';
 import { Text } from '@src/ui/Text';
 import { Touchable } from '@src/ui/Touchable';
-import { useRowWidthClass } from '@src/ui/useRowWidthClass';
+import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
 import { DateBlock } from './DateBlock';
 import { RESULTS_LINK_WIDTH, ResultsLink } from './ResultsLink';
@@ -40,11 +40,11 @@ function DetailLine({ icon, text, color }) {
 export const ScheduleRow = memo(function ScheduleRow({ event, isNext, hasResults, nowMs }) {
   const styles = useStyles();
   const { isDark } = useTheme();
-  const isSingleColumn = useRowWidthClass() === 'singleColumn';
+  const isTextLarge = useIsTextLarge();
   const isPast = isEventPast(event, nowMs);
   const color = isPast ? 'secondaryText' : 'text';
   const badge = getBadge(event, isNext, nowMs);
-  const hasCornerLink = hasResults && !badge && !isSingleColumn;
+  const hasCornerLink = hasResults && !badge && !isTextLarge;
   const notice = isPast ? '' : event.notice;
   const venue = formatVenue(event);
   const times = formatEventTimes(event);
@@ -65,7 +65,7 @@ export const ScheduleRow = memo(function ScheduleRow({ event, isNext, hasResults
           <View
             style={[
               styles.titleLine,
-              isSingleColumn && styles.stackedTitleLine,
+              isTextLarge && styles.stackedTitleLine,
               hasCornerLink && styles.titleLineBesideLink,
             ]}
           >

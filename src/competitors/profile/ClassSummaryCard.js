@@ -8,7 +8,7 @@ import { spacing } from '@src/theme/metrics';
 import { Card } from '@src/ui/Card';
 import { ListRow } from '@src/ui/ListRow';
 import { Stat } from '@src/ui/Stat';
-import { useRowWidthClass } from '@src/ui/useRowWidthClass';
+import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
 import { PointsChart } from './PointsChart';
 
@@ -27,7 +27,7 @@ export function ClassSummaryCard({ summary: { pullClass, row, totals }, season }
     describeRow(row).gap,
     describeBestPull(row, season.distanceDecimalCount),
   );
-  const statStyle = useRowWidthClass() === 'singleColumn' ? styles.wideStat : styles.stat;
+  const statStyle = useIsTextLarge() ? styles.wideStat : styles.stat;
   const params = { seasonId: season.id, classId: pullClass.id };
   return (
     <Card style={styles.card}>

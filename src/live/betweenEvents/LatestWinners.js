@@ -8,9 +8,9 @@ import { describeResult } from '@src/results/describeResult';
 import { RowGroup } from '@src/ui/Card';
 import { ListRow } from '@src/ui/ListRow';
 import { SectionHeader } from '@src/ui/SectionHeader';
+import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
 import { renderFigureSlots } from '../rows/figureSlots';
-import { useIsTextLarge } from '../useIsTextLarge';
 
 function WinnerRow({ result, pullClass, decimalCount, isFavorite }) {
   const isTextLarge = useIsTextLarge();

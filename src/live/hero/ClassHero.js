@@ -6,8 +6,8 @@ import { spacing } from '@src/theme/metrics';
 import { HeroCard } from '@src/ui/HeroCard';
 import { Icon } from '@src/ui/Icon';
 import { Text } from '@src/ui/Text';
+import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
-import { useIsTextLarge } from '../useIsTextLarge';
 import { FittedTitle } from './FittedTitle';
 import { Track } from './Track';
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { useIsTextLarge } from '../useIsTextLarge';
+import { useIsTextLarge } from '@src/ui/useIsTextLarge';
+
 import { AnimatedRowGroup } from './AnimatedRow';
 import { EntryRow } from './EntryRow';
 import { describeEntryRows } from './describeEntryRows';

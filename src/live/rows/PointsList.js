@@ -7,8 +7,8 @@ import { ListRow } from '@src/ui/ListRow';
 import { Movement } from '@src/ui/Movement';
 import { PositionBadge } from '@src/ui/PositionBadge';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
+import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
-import { useIsTextLarge } from '../useIsTextLarge';
 import { AnimatedRow, AnimatedRowGroup } from './AnimatedRow';
 import { describePointsRows } from './describePointsRows';
 import { renderFigureSlots } from './figureSlots';

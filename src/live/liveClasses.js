@@ -1,6 +1,6 @@
 import { getClassProgress } from '@domain/classProgress';
 import { groupBy } from '@domain/collections';
-import { MAIN_ATTEMPT } from '@domain/pulls';
+import { formatAttempt } from '@src/format/pull';
 import { CLASS_STATUSES } from '@src/ui/StatusBadge';
 
 import { getLastHookAt } from './hookAge';
@@ -42,15 +42,9 @@ export function buildLiveClasses({ classes, eventClasses, entries, hooks }) {
     });
 }
 
-/** "Pull-off", then "Pull-off 2" for the round after it. */
-export function formatPullOffRound(attempt) {
-  const roundNumber = attempt - MAIN_ATTEMPT;
-  return roundNumber > 1 ? `Pull-off ${roundNumber}` : 'Pull-off';
-}
-
 function describeProgress({ attempt, isPullOff, pulledCount, totalCount }) {
   if (totalCount === 0) return 'Pulling';
-  const round = isPullOff ? formatPullOffRound(attempt) : 'Pulling';
+  const round = isPullOff ? formatAttempt(attempt) : 'Pulling';
   return `${round} · ${pulledCount} of ${totalCount}`;
 }
 

@@ -1,6 +1,6 @@
 import { groupBy } from '@domain/collections';
 import { MAIN_ATTEMPT, findPull } from '@domain/pulls';
-import { formatDistance, formatPullWithUnit } from '@src/format/pull';
+import { formatDistanceWithUnit, formatPullWithUnit } from '@src/format/pull';
 import { formatCount, joinDetails } from '@src/format/text';
 
 const OUTCOME_ORDER = [
@@ -41,7 +41,7 @@ function describeMargin(winner, runnerUp, decimalCount) {
   if (!runnerUp?.position) return formatPullWithUnit(winningPull, decimalCount);
   const marginMilliFt =
     winningPull.distanceMilliFt - findPull(runnerUp, MAIN_ATTEMPT).distanceMilliFt;
-  return `won by ${formatDistance(marginMilliFt, decimalCount)} ft`;
+  return `won by ${formatDistanceWithUnit(marginMilliFt, decimalCount)}`;
 }
 
 /** How a class that has a winner was won: "Red Menace · won by 2.10 ft". */

@@ -1,4 +1,5 @@
 import { formatDate } from '@src/format/dateTime';
+import { formatShortPosition } from '@src/format/pull';
 import { formatCount, joinDetails, joinLines, joinPhrases } from '@src/format/text';
 import { formatVenue } from '@src/schedule/eventText';
 
@@ -8,7 +9,7 @@ import { describeResult } from './describeResult';
 /** "T2. Dale Kuehl (Green Streak) – 318.62 ft, 19 pts". */
 function formatResultLine(result, decimalCount) {
   const { position, isShared, driverName, vehicleName, points } = result;
-  const prefix = position ? `${isShared ? 'T' : ''}${position}. ` : '';
+  const prefix = position ? `${formatShortPosition(position, isShared)}. ` : '';
   // The prefix already gives the position.
   const { sentence } = describeResult({ ...result, position: null }, decimalCount);
   const outcome = joinPhrases(sentence, points > 0 && formatCount(points, 'pt'));

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatShortPosition } from '@src/format/pull';
 import { useTheme } from '@src/theme/ThemeProvider';
 import { radii } from '@src/theme/metrics';
 
@@ -17,7 +18,7 @@ export function PositionBadge({ position, isShared }) {
   return (
     <View style={[styles.badge, { backgroundColor: colors[medalColor ?? 'mutedSurface'] }]}>
       <Text variant="label" color={medalColor ? 'onMedal' : 'text'}>
-        {position ? `${isShared ? 'T' : ''}${position}` : '–'}
+        {position ? formatShortPosition(position, isShared) : '–'}
       </Text>
     </View>
   );

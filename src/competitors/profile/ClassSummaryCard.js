@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatDistance } from '@src/format/pull';
+import { formatDistanceWithUnit } from '@src/format/pull';
 import { formatOrdinal, joinDetails, joinPhrases, preventWrap } from '@src/format/text';
 import { openTab } from '@src/navigation/routes';
 import { describeRow } from '@src/standings/describeStandings';
@@ -15,7 +15,7 @@ import { PointsChart } from './PointsChart';
 function describeBestPull({ fullPull, bestDistanceMilliFt }, decimalCount) {
   const distance =
     bestDistanceMilliFt !== null &&
-    preventWrap(`${formatDistance(bestDistanceMilliFt, decimalCount)} ft`);
+    preventWrap(formatDistanceWithUnit(bestDistanceMilliFt, decimalCount));
   if (fullPull) return joinPhrases('Best: full pull', distance && `longest ${distance}`);
   return distance && `Best pull ${distance}`;
 }

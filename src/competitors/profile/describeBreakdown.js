@@ -1,5 +1,5 @@
 import { MAIN_ATTEMPT } from '@domain/pulls';
-import { formatDistance, formatPosition, formatPullWithUnit } from '@src/format/pull';
+import { formatDistanceWithUnit, formatPosition, formatPullWithUnit } from '@src/format/pull';
 import { formatCount, joinDetails } from '@src/format/text';
 
 import { hasResult } from './describeHistoryItem';
@@ -8,7 +8,7 @@ function describePull(pull, decimalCount) {
   const isMeasuredFullPull = pull.fullPull && !pull.disqualified && pull.distanceMilliFt !== null;
   return joinDetails(
     formatPullWithUnit(pull, decimalCount),
-    isMeasuredFullPull && `${formatDistance(pull.distanceMilliFt, decimalCount)} ft`,
+    isMeasuredFullPull && formatDistanceWithUnit(pull.distanceMilliFt, decimalCount),
   );
 }
 

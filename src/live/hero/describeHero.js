@@ -1,8 +1,7 @@
-import { formatPull, formatPullOffs, formatPullWithUnit } from '@src/format/pull';
+import { formatAttempt, formatPull, formatPullOffs, formatPullWithUnit } from '@src/format/pull';
 import { formatCount, formatOrdinal, joinDetails, joinPhrases } from '@src/format/text';
 
 import { findLastHook } from '../hookAge';
-import { formatPullOffRound } from '../liveClasses';
 
 /** "Ike de Boer" is "I. de Boer". */
 function abbreviateName(fullName) {
@@ -11,7 +10,7 @@ function abbreviateName(fullName) {
 }
 
 function describeRound({ isPullOff, attempt, runningOrder, nowPulling }) {
-  if (isPullOff) return formatPullOffRound(attempt);
+  if (isPullOff) return formatAttempt(attempt);
   return `Hook ${runningOrder.findIndex((row) => row.entryId === nowPulling.id) + 1}`;
 }
 

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatAttempt } from '@src/format/pull';
 import { joinDetails, joinPhrases } from '@src/format/text';
 import { spacing } from '@src/theme/metrics';
 import { HeroCard } from '@src/ui/HeroCard';
 import { Text } from '@src/ui/Text';
 
-import { describeAttempt } from '../describeHook';
 import { HeroButton } from './HeroButton';
 import { MAX_CONSOLE_TEXT_SCALE } from './Keypad';
 import { getInputFigure, getInputNote } from './describeInput';
@@ -48,7 +48,7 @@ export function ActivePullCard({ scoringClass, pull, form, isCompact, action }) 
   const hookTitle = form.mode === 'editing' ? 'Editing hook' : 'Hook';
   const overline = joinDetails(
     `${hookTitle} ${getRunningNumber(scoringClass, entry)}`,
-    describeAttempt(attempt),
+    formatAttempt(attempt),
   );
 
   return (

@@ -1,9 +1,9 @@
 import { Fragment } from 'react';
 
+import { formatAttempt } from '@src/format/pull';
 import { RowGroup } from '@src/ui/Card';
 import { SectionHeader } from '@src/ui/SectionHeader';
 
-import { describeAttempt } from '../describeHook';
 import { PullRow } from './PullRow';
 import { listRounds } from './pullLists';
 
@@ -11,7 +11,7 @@ import { listRounds } from './pullLists';
 export function RoundList({ scoringClass, ...rowProps }) {
   return listRounds(scoringClass).map(({ attempt, entries }) => (
     <Fragment key={attempt}>
-      <SectionHeader title={`${describeAttempt(attempt)}, in hook order`} />
+      <SectionHeader title={`${formatAttempt(attempt)}, in hook order`} />
       <RowGroup>
         {entries.map((entry) => (
           <PullRow

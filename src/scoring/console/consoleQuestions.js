@@ -1,5 +1,5 @@
 import { getDistanceWarning } from '@domain/distanceWarning';
-import { formatDistance } from '@src/format/pull';
+import { formatDistanceWithUnit } from '@src/format/pull';
 import { formatCount } from '@src/format/text';
 
 import { describeHookValues } from '../describeHook';
@@ -55,8 +55,8 @@ function buildReplaceQuestion({ entry }, hook, values, decimalCount) {
 }
 
 function buildDistanceQuestion(values, warning, decimalCount) {
-  const distance = `${formatDistance(values.distanceMilliFt, decimalCount)} ft`;
-  const typicalDistance = `${formatDistance(warning.typicalDistanceMilliFt, decimalCount)} ft`;
+  const distance = formatDistanceWithUnit(values.distanceMilliFt, decimalCount);
+  const typicalDistance = formatDistanceWithUnit(warning.typicalDistanceMilliFt, decimalCount);
   const comparison = warning.cause === 'tooShort' ? 'shorter' : 'longer';
   return {
     title: `Is ${distance} right?`,

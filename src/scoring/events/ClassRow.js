@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatAttempt } from '@src/format/pull';
 import { formatCount, joinPhrases } from '@src/format/text';
 import { spacing } from '@src/theme/metrics';
 import { ActionList } from '@src/ui/ActionList';
@@ -10,7 +11,6 @@ import { CLASS_STATUSES, ClassStatusBadge } from '@src/ui/StatusBadge';
 import { Text } from '@src/ui/Text';
 import { useDisclosure } from '@src/ui/useDisclosure';
 
-import { describeAttempt } from '../describeHook';
 import { listStatusActions } from '../listStatusActions';
 import { openConsole } from '../routes';
 
@@ -18,10 +18,7 @@ function describeProgress({ status, progress }) {
   const { attempt, isPullOff, pulledCount, totalCount } = progress;
   if (totalCount === 0) return 'No entries yet';
   if (status !== 'pulling') return formatCount(progress.ranking.length, 'entry', 'entries');
-  return joinPhrases(
-    isPullOff && describeAttempt(attempt),
-    `${pulledCount} of ${totalCount} pulled`,
-  );
+  return joinPhrases(isPullOff && formatAttempt(attempt), `${pulledCount} of ${totalCount} pulled`);
 }
 
 /** A class of the event. The row opens its console, and the button beside it its status moves. */

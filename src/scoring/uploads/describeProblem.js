@@ -1,10 +1,9 @@
 import { MAIN_ATTEMPT } from '@domain/pulls';
-
-import { describeAttempt } from '../describeHook';
+import { formatAttempt } from '@src/format/pull';
 
 const TITLE_BUILDERS = {
   saveHook: ({ driverName, attempt }) =>
-    `${attempt === MAIN_ATTEMPT ? 'Hook' : describeAttempt(attempt)} for ${driverName}`,
+    `${attempt === MAIN_ATTEMPT ? 'Hook' : formatAttempt(attempt)} for ${driverName}`,
   addEntry: ({ driverName }) => `Walk-up entry for ${driverName}`,
   updateEntries: () => 'Change to the running order',
   startEvent: () => 'Start of the event',

@@ -1,8 +1,9 @@
+import { formatAttempt } from '@src/format/pull';
 import { joinDetails } from '@src/format/text';
 import { ActionList } from '@src/ui/ActionList';
 import { Sheet } from '@src/ui/Sheet';
 
-import { describeAttempt, describeHookValues } from '../../describeHook';
+import { describeHookValues } from '../../describeHook';
 import { findHook } from '../../scoringClass';
 import { listPullActions } from '../listPullActions';
 import { HookHistory } from './HookHistory';
@@ -17,7 +18,7 @@ export function PullSheet({ scoringClass, selectedPull, actions, onClose }) {
   const hook = findHook(scoringClass, pull);
   const subtitle = joinDetails(
     entry.vehicleName,
-    describeAttempt(pull.attempt),
+    formatAttempt(pull.attempt),
     hook && describeHookValues(hook, scoringClass.decimalCount),
   );
   return (

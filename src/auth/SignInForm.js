@@ -10,7 +10,7 @@ import { useServices } from '@src/services/ServicesProvider';
 import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
 import { HeroCard } from '@src/ui/HeroCard';
-import { Notice } from '@src/ui/Notice';
+import { ErrorNotice } from '@src/ui/Notice';
 import { useBottomInset } from '@src/ui/Screen';
 import { Text } from '@src/ui/Text';
 
@@ -74,9 +74,7 @@ export function SignInForm() {
         onSubmitEditing={() => setFocus('password')}
       />
       <PasswordField control={control} returnKeyType="go" onSubmitEditing={submitForm} />
-      {signIn.isError && (
-        <Notice tone="accent" icon="alert-circle" message={getErrorMessage(signIn.error)} />
-      )}
+      {signIn.isError && <ErrorNotice message={getErrorMessage(signIn.error)} />}
       <Button title="Sign in" isBusy={signIn.isPending} onPress={submitForm} />
       <Button
         title="Forgot password?"

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@src/theme/metrics';
 import { CardSlice } from '@src/ui/Card';
-import { HeroCard } from '@src/ui/HeroCard';
+import { HeroCard, HeroTitle } from '@src/ui/HeroCard';
 import { ListRow } from '@src/ui/ListRow';
 import { StackScreen } from '@src/ui/Screen';
 import { SectionHeader } from '@src/ui/SectionHeader';
@@ -18,12 +18,11 @@ function AboutHeader() {
   return (
     <View style={styles.header}>
       <HeroCard>
-        <Text variant="overline" color="onHeroAccent">
-          Version {Constants.expoConfig.version}
-        </Text>
-        <Text role="heading" variant="figureLarge" color="onHero">
-          Drawbar
-        </Text>
+        <HeroTitle
+          overline={`Version ${Constants.expoConfig.version}`}
+          title="Drawbar"
+          variant="figureLarge"
+        />
         <Text color="onHeroSecondary">
           Live results, standings and the schedule, named for the hitch that the sled’s chain hooks
           to.

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@src/theme/ThemeProvider';
 import { radii, spacing } from '@src/theme/metrics';
 
+import { Text } from './Text';
+
 /** The red card that leads a screen. Its text uses the `onHero` colors in both themes. */
 export function HeroCard({ style, children, ...props }) {
   const { colors } = useTheme();
@@ -19,6 +21,20 @@ export function HeroCard({ style, children, ...props }) {
       />
       {children}
     </View>
+  );
+}
+
+/** A HeroCard's heading under its `overline`. `variant` is the heading's text variant. */
+export function HeroTitle({ overline, title, variant = 'title' }) {
+  return (
+    <>
+      <Text variant="overline" color="onHeroAccent">
+        {overline}
+      </Text>
+      <Text role="heading" variant={variant} color="onHero">
+        {title}
+      </Text>
+    </>
   );
 }
 

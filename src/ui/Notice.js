@@ -26,6 +26,10 @@ export function Notice({ message, tone = 'neutral', icon, action, style }) {
   );
 }
 
+export function ErrorNotice(props) {
+  return <Notice tone="accent" icon="alert-circle" {...props} />;
+}
+
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { openTab } from '@src/navigation/routes';
 import { spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
-import { HeroCard } from '@src/ui/HeroCard';
+import { HeroCard, HeroTitle } from '@src/ui/HeroCard';
 import { Icon } from '@src/ui/Icon';
 import { Text } from '@src/ui/Text';
 
@@ -31,12 +31,7 @@ export function NoNextEventCard({ season, isSeasonOver }) {
     <HeroCard style={styles.card}>
       <View style={styles.header}>
         <View style={styles.titles}>
-          <Text variant="overline" color="onHeroAccent">
-            {season.name}
-          </Text>
-          <Text role="heading" variant="title" color="onHero">
-            {title}
-          </Text>
+          <HeroTitle overline={season.name} title={title} />
         </View>
         <Icon name={icon} size={40} color="first" />
       </View>

@@ -6,7 +6,7 @@ import { Button } from '@src/ui/Button';
 import { RowGroup } from '@src/ui/Card';
 import { EmptyState } from '@src/ui/EmptyState';
 import { FooterBar } from '@src/ui/FooterBar';
-import { HeroCard } from '@src/ui/HeroCard';
+import { HeroCard, HeroTitle } from '@src/ui/HeroCard';
 import { ListRow } from '@src/ui/ListRow';
 import { ScrollContent } from '@src/ui/ScrollContent';
 import { Text } from '@src/ui/Text';
@@ -51,12 +51,7 @@ export function SummaryPanel({ scoringClass, actions, openSheet }) {
       <UndoButton actions={actions} variant="secondary" style={styles.undo} />
       <ScrollContent>
         <HeroCard style={styles.hero}>
-          <Text variant="overline" color="onHeroAccent">
-            {overline}
-          </Text>
-          <Text role="heading" variant="heading" color="onHero">
-            {title}
-          </Text>
+          <HeroTitle overline={overline} title={title} variant="heading" />
           <Text color="onHeroSecondary">Tap a hook to correct it or see its history.</Text>
         </HeroCard>
         {pullOffActions.length > 0 && (

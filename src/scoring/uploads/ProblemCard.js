@@ -9,7 +9,7 @@ import { spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
 import { Card } from '@src/ui/Card';
 import { useConfirm } from '@src/ui/ConfirmProvider';
-import { Notice } from '@src/ui/Notice';
+import { ErrorNotice } from '@src/ui/Notice';
 import { Text } from '@src/ui/Text';
 
 import { attemptAction } from '../attemptAction';
@@ -53,11 +53,7 @@ export function ProblemCard({ problem }) {
           )}
         </Text>
       </View>
-      <Notice
-        tone="accent"
-        icon="alert-circle"
-        message={`${getProblemCause(problem)}${isConflict ? ' Which is right?' : ''}`}
-      />
+      <ErrorNotice message={`${getProblemCause(problem)}${isConflict ? ' Which is right?' : ''}`} />
       {isConflict ? (
         <ConflictChoice
           problem={problem}

@@ -5,7 +5,7 @@ import { useUploadQueue } from '@src/data/uploadQueue/useUploadQueue';
 import { formatCount } from '@src/format/text';
 import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
-import { Notice } from '@src/ui/Notice';
+import { ErrorNotice, Notice } from '@src/ui/Notice';
 import { useDisclosure } from '@src/ui/useDisclosure';
 
 import { UploadsSheet } from './UploadsSheet';
@@ -17,7 +17,7 @@ export function UploadsNotice() {
 
   if (loadStatus === 'unreadable') {
     const message = getErrorMessage({ code: 'upload-queue/unreadable' });
-    return <Notice tone="accent" icon="alert-circle" message={message} style={styles.notice} />;
+    return <ErrorNotice message={message} style={styles.notice} />;
   }
 
   const notice =

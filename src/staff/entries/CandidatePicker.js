@@ -9,7 +9,7 @@ import { Badge } from '@src/ui/Badge';
 import { Button } from '@src/ui/Button';
 import { Icon } from '@src/ui/Icon';
 import { ListRow } from '@src/ui/ListRow';
-import { Notice } from '@src/ui/Notice';
+import { ErrorNotice } from '@src/ui/Notice';
 
 import { useServerAction } from '../form/useServerAction';
 import { PickerScreen } from './PickerScreen';
@@ -77,9 +77,7 @@ export function CandidatePicker({ entryClass, candidates, isPreselected, onClose
 
   const footer = candidates.length > 0 && (
     <>
-      {creation.error && (
-        <Notice tone="accent" icon="alert-circle" message={getErrorMessage(creation.error)} />
-      )}
+      {creation.error && <ErrorNotice message={getErrorMessage(creation.error)} />}
       <Button
         title={
           selections.length > 0

@@ -1,20 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@src/theme/metrics';
-import { HeroCard } from '@src/ui/HeroCard';
+import { HeroCard, HeroTitle } from '@src/ui/HeroCard';
 import { Stat } from '@src/ui/Stat';
-import { Text } from '@src/ui/Text';
 
 export function EntriesHeader({ overline, title, entryCount }) {
   return (
     <HeroCard style={styles.card}>
       <View style={styles.titles}>
-        <Text variant="overline" color="onHeroAccent">
-          {overline}
-        </Text>
-        <Text role="heading" variant="heading" color="onHero">
-          {title}
-        </Text>
+        <HeroTitle overline={overline} title={title} variant="heading" />
       </View>
       <Stat value={entryCount} label="Entered" variant="title" align="right" isOnHero />
     </HeroCard>

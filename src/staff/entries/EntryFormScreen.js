@@ -4,7 +4,7 @@ import { FormProvider } from 'react-hook-form';
 import { getErrorMessage } from '@src/data/errorMessages';
 import { Button } from '@src/ui/Button';
 import { FooterBar } from '@src/ui/FooterBar';
-import { Notice } from '@src/ui/Notice';
+import { ErrorNotice } from '@src/ui/Notice';
 import { StackScreen } from '@src/ui/Screen';
 import { ScrollContent } from '@src/ui/ScrollContent';
 
@@ -39,7 +39,7 @@ export function EntryFormScreen({ entryForm, pullClass, entries, onSubmit, onBac
         </ScrollContent>
       </FormProvider>
       <FooterBar>
-        {error && <Notice tone="accent" icon="alert-circle" message={getErrorMessage(error)} />}
+        {error && <ErrorNotice message={getErrorMessage(error)} />}
         <Button title="Add entry" isBusy={form.formState.isSubmitting} onPress={submitOnce} />
       </FooterBar>
     </StackScreen>

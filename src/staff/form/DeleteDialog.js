@@ -6,7 +6,7 @@ import { deleteRecord } from '@src/data/callables';
 import { getErrorMessage } from '@src/data/errorMessages';
 import { Button } from '@src/ui/Button';
 import { Dialog } from '@src/ui/Dialog';
-import { Notice } from '@src/ui/Notice';
+import { ErrorNotice } from '@src/ui/Notice';
 import { TextField } from '@src/ui/TextField';
 
 import { useServerAction } from './useServerAction';
@@ -99,9 +99,7 @@ export function DeleteDialog({
       message={`${message} This can’t be undone.`}
       onClose={closeUnlessPending}
     >
-      {deletion.error && (
-        <Notice tone="accent" icon="alert-circle" message={getErrorMessage(deletion.error)} />
-      )}
+      {deletion.error && <ErrorNotice message={getErrorMessage(deletion.error)} />}
       {hasNameField && (
         <TextField
           label={`Type the ${recordType}’s name to confirm`}

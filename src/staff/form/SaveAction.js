@@ -3,13 +3,13 @@ import { useFormState } from 'react-hook-form';
 import { useConnection } from '@src/data/connection/useConnection';
 import { getErrorMessage } from '@src/data/errorMessages';
 import { Button } from '@src/ui/Button';
-import { Notice } from '@src/ui/Notice';
+import { ErrorNotice, Notice } from '@src/ui/Notice';
 
 function SaveNotice({ error }) {
   const { isOnline } = useConnection();
   const { errors } = useFormState();
   if (Object.keys(errors).length > 0) {
-    return <Notice tone="accent" icon="alert-circle" message="Fix the marked fields to save." />;
+    return <ErrorNotice message="Fix the marked fields to save." />;
   }
   if (!isOnline) {
     const advice = 'No connection. Keep this open and save when you’re back online.';
@@ -17,13 +17,7 @@ function SaveNotice({ error }) {
     return <Notice tone={error ? 'accent' : 'warning'} icon="cloud-offline" message={message} />;
   }
   if (!error) return null;
-  return (
-    <Notice
-      tone="accent"
-      icon="alert-circle"
-      message={`Couldn’t save. ${getErrorMessage(error)}`}
-    />
-  );
+  return <ErrorNotice message={`Couldn’t save. ${getErrorMessage(error)}`} />;
 }
 
 export function SaveAction({ title, error, isSaving, onPress }) {

@@ -6,7 +6,7 @@ import { formatCity } from '@src/schedule/eventText';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { radii, spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
-import { HeroCard } from '@src/ui/HeroCard';
+import { HeroCard, HeroTitle } from '@src/ui/HeroCard';
 import { Text } from '@src/ui/Text';
 
 import { openEntries, openRecord } from '../routes';
@@ -21,12 +21,11 @@ export function NextEventCard({ event }) {
   const styles = useStyles();
   return (
     <HeroCard style={styles.hero}>
-      <Text variant="overline" color="onHeroAccent">
-        {event.status === 'live' ? 'Live now' : 'Next event'}
-      </Text>
-      <Text role="heading" variant="heading" color="onHero">
-        {event.name}
-      </Text>
+      <HeroTitle
+        overline={event.status === 'live' ? 'Live now' : 'Next event'}
+        title={event.name}
+        variant="heading"
+      />
       <Text color="onHeroSecondary">
         {joinDetails(formatDate(event.date, 'short'), formatCity(event))}
       </Text>

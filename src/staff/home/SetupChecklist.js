@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { joinPhrases } from '@src/format/text';
 import { spacing } from '@src/theme/metrics';
 import { RowGroup } from '@src/ui/Card';
-import { HeroCard } from '@src/ui/HeroCard';
+import { HeroCard, HeroTitle } from '@src/ui/HeroCard';
 import { Icon } from '@src/ui/Icon';
 import { ListRow } from '@src/ui/ListRow';
 import { Text } from '@src/ui/Text';
@@ -68,12 +68,7 @@ export function SetupChecklist({ steps }) {
   return (
     <>
       <HeroCard style={styles.hero}>
-        <Text variant="overline" color="onHeroAccent">
-          {doneCount} of {steps.length} done
-        </Text>
-        <Text role="heading" variant="title" color="onHero">
-          Set up your season
-        </Text>
+        <HeroTitle overline={`${doneCount} of ${steps.length} done`} title="Set up your season" />
         <Text color="onHeroSecondary">Fans see each step as soon as you save it.</Text>
       </HeroCard>
       <RowGroup>

@@ -8,7 +8,7 @@ import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
 import { Button } from '@src/ui/Button';
 import { RowGroup } from '@src/ui/Card';
 import { ListRow } from '@src/ui/ListRow';
-import { Notice } from '@src/ui/Notice';
+import { ErrorNotice, Notice } from '@src/ui/Notice';
 import { StackScreen } from '@src/ui/Screen';
 import { ScrollContent } from '@src/ui/ScrollContent';
 import { SectionHeader } from '@src/ui/SectionHeader';
@@ -41,9 +41,7 @@ function SeasonSummary({ seasonsQuery, season }) {
   const { status } = combineQueries(seasonsQuery, classesQuery, eventsQuery, competitorsQuery);
   if (status === 'error') {
     return (
-      <Notice
-        tone="accent"
-        icon="alert-circle"
+      <ErrorNotice
         message="Couldn’t load the season."
         action={<Button title="Try again" variant="link" isCompact onPress={seasonsQuery.retry} />}
       />

@@ -12,7 +12,7 @@ import { useServices } from '@src/services/ServicesProvider';
 import { Button } from '@src/ui/Button';
 import { Dialog } from '@src/ui/Dialog';
 import { Field } from '@src/ui/Field';
-import { Notice } from '@src/ui/Notice';
+import { ErrorNotice } from '@src/ui/Notice';
 import { OptionList } from '@src/ui/OptionList';
 import { showErrorToast, showSuccessToast } from '@src/ui/toast';
 
@@ -75,9 +75,7 @@ export function AddColleagueDialog({ staffUsers, onClose }) {
           </Field>
         )}
       />
-      {addition.isError && (
-        <Notice tone="accent" icon="alert-circle" message={getErrorMessage(addition.error)} />
-      )}
+      {addition.isError && <ErrorNotice message={getErrorMessage(addition.error)} />}
       <Button
         title="Add to team"
         isBusy={addition.isPending}

@@ -13,7 +13,7 @@ import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
 const STICKY_INDEXES = [1];
 const FADE_DISTANCE = 32;
-// The last row can scroll clear of FollowButton.
+// The last row can scroll clear of FollowLiveButton.
 const BOTTOM_PADDING = 72;
 
 /**

@@ -6,14 +6,14 @@ import { ChipRow } from '@src/ui/ChipRow';
 import { EmptyState } from '@src/ui/EmptyState';
 
 import { ClassBoard } from './ClassBoard';
-import { FollowButton } from './FollowButton';
+import { FollowLiveButton } from './FollowLiveButton';
 import { isClassIdle } from './hookAge';
 import { listClassOptions } from './liveClasses';
 import { SLIDE_TRANSITION } from './rows/AnimatedRow';
 import { findFollowedClass } from './selection';
 
 const selectView = (view) => router.setParams({ view });
-const followAction = () => router.setParams({ classId: undefined });
+const followPullingClass = () => router.setParams({ classId: undefined });
 
 /** The class chips over one class: that of the route's `classId`, or else the one that is pulling. */
 export function EventClasses({ event, season, liveClasses, isCurrent, nowMs }) {
@@ -51,7 +51,7 @@ export function EventClasses({ event, season, liveClasses, isCurrent, nowMs }) {
         onViewChange={selectView}
       />
       {liveClass !== followedClass && followedClass.status === 'pulling' && (
-        <FollowButton className={followedClass.name} onPress={followAction} />
+        <FollowLiveButton className={followedClass.name} onPress={followPullingClass} />
       )}
     </Animated.View>
   );

@@ -28,7 +28,7 @@ function TimeStat({ event, time, label }) {
   );
 }
 
-function Countdown({ event }) {
+function CountdownBadge({ event }) {
   const countdown = formatCountdown(event, useNow(CLOCK_INTERVAL_MS));
   if (!countdown) return null;
   return <Badge tone="hero" icon="time-outline" label={countdown} style={styles.countdown} />;
@@ -52,7 +52,7 @@ export function EventHero({ event, hasResults }) {
         <TimeStat event={event} time={event.gatesOpen} label="Gates open" />
         <TimeStat event={event} time={event.startTime} label="Start" />
       </View>
-      <Countdown event={event} />
+      <CountdownBadge event={event} />
       {(isLive || hasResults) && (
         <View style={[styles.columns, styles.actions]}>
           {isLive && (

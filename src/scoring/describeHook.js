@@ -14,6 +14,6 @@ export function describeHookValues(values, decimalCount) {
 }
 
 /** The drivers of a tie from getClassProgress. */
-export function listTiedDrivers(tie) {
+export function formatTiedDrivers(tie) {
   return joinPhrases(...tie.rows.map((row) => row.entry.driverName));
 }

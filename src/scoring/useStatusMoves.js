@@ -9,12 +9,12 @@ import { useServices } from '@src/services/ServicesProvider';
 import { useConfirm } from '@src/ui/ConfirmProvider';
 import { showErrorToast, showSuccessToast } from '@src/ui/toast';
 
-import { attemptAction } from './attemptAction';
 import {
   buildCancelClassQuestion,
   buildEndEventQuestion,
   buildReopenClassQuestion,
 } from './questions';
+import { runWithErrorToast } from './runWithErrorToast';
 
 const getClassRequest = ({ eventId, classId }) => ({ eventId, classId });
 
@@ -50,7 +50,7 @@ export function useStatusMoves() {
     if (question && !(await confirm(question))) return false;
 
     setIsBusy(true);
-    const isMoved = await attemptAction(() => callFunction(firebase, request));
+    const isMoved = await runWithErrorToast(() => callFunction(firebase, request));
     setIsBusy(false);
     if (isMoved) showSuccessToast(successMessage);
     return isMoved;

@@ -14,16 +14,16 @@ import { Track } from './Track';
 const TITLE_SIZE = 36;
 const COMPACT_TITLE_SIZE = 26;
 
-/** The eyebrow and title, beside the figure and its label. */
+/** The overline and title, beside the figure and its label. */
 function Headline({ hero, titleSize, figureVariant }) {
   const styles = useStyles();
   return (
     <>
       <View style={styles.line}>
-        <View style={styles.eyebrow}>
+        <View style={styles.overline}>
           {hero.icon && <Icon name={hero.icon} size={13} color="onHeroAccent" />}
           <Text variant="overline" color="onHeroAccent" numberOfLines={1} style={styles.start}>
-            {hero.eyebrow}
+            {hero.overline}
           </Text>
         </View>
         <Text variant="overline" color="onHeroSecondary">
@@ -81,7 +81,7 @@ function SingleColumnContent({ hero, track }) {
   return (
     <>
       <Text variant="overline" color="onHeroAccent">
-        {hero.eyebrow}
+        {hero.overline}
       </Text>
       <Text variant="heading" color="onHero">
         {hero.title}
@@ -106,9 +106,9 @@ function SingleColumnContent({ hero, track }) {
 export function ClassHero({ hero, liveClass: { status, progress }, trackLengthFt }) {
   const styles = useStyles();
   const Content = useIsTextLarge() ? SingleColumnContent : TwoColumnContent;
-  const { eyebrow, title, subtitle, figureSentence, lastHook } = hero;
+  const { overline, title, subtitle, figureSentence, lastHook } = hero;
   const label = joinPhrases(
-    eyebrow,
+    overline,
     title,
     subtitle,
     figureSentence,
@@ -139,7 +139,7 @@ const useStyles = createThemedStyles((colors) => ({
   card: { paddingVertical: spacing.md },
   compactCard: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  eyebrow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  overline: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   start: { flex: 1 },
   end: { maxWidth: '55%' },
   figureSentence: { marginTop: spacing.sm },

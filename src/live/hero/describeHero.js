@@ -26,10 +26,10 @@ function describeToBeat(toBeat, decimalCount) {
   };
 }
 
-function describeNextPull(eyebrow, progress, decimalCount) {
+function describeNextPull(overline, progress, decimalCount) {
   const { driverName, vehicleName, exhibition } = progress.nowPulling;
   return {
-    eyebrow,
+    overline,
     title: driverName,
     subtitle: joinDetails(vehicleName, exhibition && 'Exhibition'),
     ...describeToBeat(progress.toBeat, decimalCount),
@@ -40,7 +40,7 @@ function describeLeaders({ name, status, progress }, decimalCount) {
   const isFinal = status === 'final';
   const leaders = progress.ranking.filter((row) => row.position === 1);
   if (leaders.length === 0) {
-    return { eyebrow: name, title: 'No placings', subtitle: 'Nobody has a pull that counts.' };
+    return { overline: name, title: 'No placings', subtitle: 'Nobody has a pull that counts.' };
   }
 
   const [{ pulls, isShared }] = leaders;
@@ -49,7 +49,7 @@ function describeLeaders({ name, status, progress }, decimalCount) {
   const winnerLabel = isShared ? 'Tied for the win' : `${name} winner`;
   const leaderLabel = isShared ? 'Tied for the lead' : 'Leader · all have pulled';
   return {
-    eyebrow: isFinal ? winnerLabel : leaderLabel,
+    overline: isFinal ? winnerLabel : leaderLabel,
     title: leaders.map(({ entry }) => entry.driverName).join(' & '),
     subtitle: leaders.map(({ entry }) => entry.vehicleName).join(' & '),
     icon: isFinal ? 'trophy' : undefined,
@@ -62,7 +62,7 @@ function describeLeaders({ name, status, progress }, decimalCount) {
 
 function describeRainOut(liveClass, { rainOutPoints }) {
   return {
-    eyebrow: liveClass.name,
+    overline: liveClass.name,
     title: 'Rained out',
     subtitle:
       rainOutPoints > 0
@@ -89,7 +89,7 @@ function describeLastHook({ hooks, progress }, decimalCount) {
 }
 
 /**
- * The words of a class's hero card: `eyebrow` (after an optional `icon`), `title` and `subtitle`,
+ * The words of a class's hero card: `overline` (after an optional `icon`), `title` and `subtitle`,
  * and beside them an optional `figure` between its `figureLabel` and `figureNote`.
  * `figureSentence` is the figure as a screen reader says it. A pulling class has a `lastHook`.
  */
@@ -103,6 +103,6 @@ export function describeHero(liveClass, season, { isIdle }) {
   if (progress.isComplete) return { ...describeLeaders(liveClass, decimalCount), lastHook };
   if (status === 'pending') return describeNextPull('First to pull', progress, decimalCount);
 
-  const eyebrow = joinDetails(isIdle ? 'Up next' : 'Now pulling', describeRound(progress));
-  return { ...describeNextPull(eyebrow, progress, decimalCount), lastHook };
+  const overline = joinDetails(isIdle ? 'Up next' : 'Now pulling', describeRound(progress));
+  return { ...describeNextPull(overline, progress, decimalCount), lastHook };
 }

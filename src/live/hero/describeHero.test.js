@@ -31,7 +31,7 @@ describe('describeHero', () => {
 
   test('takes the distance to beat from the pull-off round', () => {
     expect(describeClass({ entries: [['FP', 295], 'FP', 318] })).toMatchObject({
-      eyebrow: 'Now pulling · Pull-off',
+      overline: 'Now pulling · Pull-off',
       title: 'Driver 2',
       figure: '295.00',
     });
@@ -43,17 +43,17 @@ describe('describeHero', () => {
       ['FP', 'FP'],
     ];
 
-    expect(describeClass({ entries }).eyebrow).toBe('Now pulling · Pull-off 2');
+    expect(describeClass({ entries }).overline).toBe('Now pulling · Pull-off 2');
   });
 
   test('counts hooks without the gaps in hookOrder', () => {
-    expect(describeClass({ entries: [300, { hookOrder: 9 }] }).eyebrow).toBe(
+    expect(describeClass({ entries: [300, { hookOrder: 9 }] }).overline).toBe(
       'Now pulling · Hook 2',
     );
   });
 
   test('calls nobody to pull in a class that has not started', () => {
-    expect(describeClass({ status: 'pending', entries: [[]] }).eyebrow).toBe('First to pull');
+    expect(describeClass({ status: 'pending', entries: [[]] }).overline).toBe('First to pull');
   });
 
   test('shows the leader as unofficial until the class is final', () => {
@@ -65,7 +65,7 @@ describe('describeHero', () => {
 
   test('names both drivers of a shared win', () => {
     expect(describeClass({ status: 'final', entries: [300, 300] })).toMatchObject({
-      eyebrow: 'Tied for the win',
+      overline: 'Tied for the win',
       title: 'Driver 1 & Driver 2',
     });
   });

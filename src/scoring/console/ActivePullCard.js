@@ -9,7 +9,7 @@ import { Text } from '@src/ui/Text';
 import { HeroButton } from './HeroButton';
 import { MAX_CONSOLE_TEXT_SCALE } from './Keypad';
 import { getInputFigure, getInputNote } from './describeInput';
-import { getRunningNumber } from './pullLists';
+import { getHookNumber } from './pullLists';
 
 function CardText(props) {
   return <Text maxFontSizeMultiplier={MAX_CONSOLE_TEXT_SCALE} {...props} />;
@@ -47,7 +47,7 @@ export function ActivePullCard({ scoringClass, pull, form, isCompact, action }) 
   const note = getInputNote(form, pull, scoringClass);
   const hookTitle = form.mode === 'editing' ? 'Editing hook' : 'Hook';
   const overline = joinDetails(
-    `${hookTitle} ${getRunningNumber(scoringClass, entry)}`,
+    `${hookTitle} ${getHookNumber(scoringClass, entry)}`,
     formatAttempt(attempt),
   );
 

@@ -11,7 +11,7 @@ import { describeHookValues } from '../describeHook';
 import { findHook, isCounted } from '../scoringClass';
 import { UPLOAD_STATUSES, UploadBadge } from '../uploads/UploadBadge';
 import { getProblemCause } from '../uploads/describeProblem';
-import { getRunningNumber } from './pullLists';
+import { getHookNumber } from './pullLists';
 
 /** The hook's upload state, or the entry's if only that is queued. Null with nothing to report. */
 function getUpload(entry, hook) {
@@ -49,7 +49,7 @@ export function PullRow({ scoringClass, pull, isDense, onSelect, onReview }) {
       style={[styles.row, isDense && styles.denseRow]}
     >
       <Text variant="secondaryStrong" color="secondaryText" align="center" style={styles.number}>
-        {getRunningNumber(scoringClass, entry)}
+        {getHookNumber(scoringClass, entry)}
       </Text>
       <View style={styles.body}>
         <View style={styles.line}>

@@ -1,6 +1,6 @@
 import { formatOrdinal } from '@src/format/text';
 
-import { listTiedDrivers } from '../describeHook';
+import { formatTiedDrivers } from '../describeHook';
 
 /** The ActionList items that begin a pull-off whose entries are not being called already. */
 export function listPullOffActions({ isClosed, progress }, actions) {
@@ -13,7 +13,7 @@ export function listPullOffActions({ isClosed, progress }, actions) {
     .map((tie) => ({
       icon: 'repeat',
       title: `Run a pull-off for ${formatOrdinal(tie.position)}`,
-      subtitle: listTiedDrivers(tie),
+      subtitle: formatTiedDrivers(tie),
       onPress: () => actions.startPullOff(tie),
     }));
 }

@@ -34,6 +34,6 @@ export function listRounds({ entries, hooks, progress }) {
 }
 
 /** The 1-based number of `entry` in the running order. Unlike hookOrder, it has no gaps. */
-export function getRunningNumber({ entries }, entry) {
+export function getHookNumber({ entries }, entry) {
   return entries.findIndex(({ id }) => id === entry.id) + 1;
 }

@@ -5,8 +5,8 @@ import { useSession } from '@src/auth/SessionProvider';
 import { useUploadQueue } from '@src/data/uploadQueue/useUploadQueue';
 import { useConfirm } from '@src/ui/ConfirmProvider';
 
-import { attemptAction } from '../attemptAction';
 import { buildStartEventQuestion } from '../questions';
+import { runWithErrorToast } from '../runWithErrorToast';
 import { useStaffName } from '../useStaffName';
 import { buildDrafts, findColleagueUid, invertChange, isChangeIntact } from './classChanges';
 import { buildTakeoverQuestion } from './consoleQuestions';
@@ -37,7 +37,7 @@ export function useClassChanges(scoringClass) {
     for (const nextQuestion of listQuestions(change, question)) {
       if (!(await confirm(nextQuestion))) return false;
     }
-    return attemptAction(() => enqueue(buildDrafts(scoringClass, change, user.uid)));
+    return runWithErrorToast(() => enqueue(buildDrafts(scoringClass, change, user.uid)));
   }
 
   async function applyChange(change, { question, undoName } = {}) {

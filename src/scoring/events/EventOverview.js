@@ -18,9 +18,9 @@ import { SectionHeader } from '@src/ui/SectionHeader';
 import { EventStatusBadge } from '@src/ui/StatusBadge';
 import { Text } from '@src/ui/Text';
 
-import { attemptAction } from '../attemptAction';
 import { buildStartEventQuestion } from '../questions';
 import { openConsole } from '../routes';
+import { runWithErrorToast } from '../runWithErrorToast';
 import { selectScoringClass } from '../scoringClass';
 import { useStatusMoves } from '../useStatusMoves';
 import { ClassRow } from './ClassRow';
@@ -55,7 +55,7 @@ export function EventOverview({ scoringEvent }) {
 
   async function confirmStart() {
     if (!(await confirm(buildStartEventQuestion(event)))) return;
-    await attemptAction(() => enqueue([buildStartEvent({ eventId: event.id })]));
+    await runWithErrorToast(() => enqueue([buildStartEvent({ eventId: event.id })]));
   }
 
   if (scoringClasses.length === 0) {

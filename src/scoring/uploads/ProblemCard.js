@@ -12,8 +12,8 @@ import { useConfirm } from '@src/ui/ConfirmProvider';
 import { ErrorNotice } from '@src/ui/Notice';
 import { Text } from '@src/ui/Text';
 
-import { attemptAction } from '../attemptAction';
 import { describeHookValues } from '../describeHook';
+import { runWithErrorToast } from '../runWithErrorToast';
 import { ConflictChoice } from './ConflictChoice';
 import { getProblemCause, getProblemTitle } from './describeProblem';
 
@@ -39,7 +39,7 @@ export function ProblemCard({ problem }) {
   const isConflict = status === 'conflict';
 
   async function confirmDiscard() {
-    if (await confirm(buildDiscardQuestion(problem))) attemptAction(() => discard(operationId));
+    if (await confirm(buildDiscardQuestion(problem))) runWithErrorToast(() => discard(operationId));
   }
 
   return (
@@ -58,7 +58,7 @@ export function ProblemCard({ problem }) {
         <ConflictChoice
           problem={problem}
           decimalCount={decimalCount}
-          onChoose={(choice) => attemptAction(() => resolveConflict(operationId, choice))}
+          onChoose={(choice) => runWithErrorToast(() => resolveConflict(operationId, choice))}
         />
       ) : (
         <View style={styles.buttons}>
@@ -71,7 +71,7 @@ export function ProblemCard({ problem }) {
           <Button
             title={canTakeOver ? 'Take over and retry' : 'Retry'}
             onPress={() =>
-              attemptAction(() => retry([operationId], { shouldTakeOver: canTakeOver }))
+              runWithErrorToast(() => retry([operationId], { shouldTakeOver: canTakeOver }))
             }
             style={styles.button}
           />

@@ -4,7 +4,7 @@ import { Button } from '@src/ui/Button';
 import { Notice } from '@src/ui/Notice';
 import { Sheet } from '@src/ui/Sheet';
 
-import { attemptAction } from '../attemptAction';
+import { runWithErrorToast } from '../runWithErrorToast';
 import { ProblemCard } from './ProblemCard';
 
 /** The upload queue of all events: what waits for a decision, and what waits for a signal. */
@@ -27,7 +27,7 @@ export function UploadsSheet({ onClose }) {
           title="Retry all"
           variant="secondary"
           icon="refresh"
-          onPress={() => attemptAction(() => retry(rejectedIds))}
+          onPress={() => runWithErrorToast(() => retry(rejectedIds))}
         />
       )}
       {problems.map((problem) => (

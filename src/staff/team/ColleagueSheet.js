@@ -6,7 +6,7 @@ import { ROLE_OPTIONS } from './roles';
 
 /** What a scorekeeper can do for `colleague`. Each action closes the sheet first. */
 export function ColleagueSheet({ colleague, onChangeRole, onSendReset, onRemove, onClose }) {
-  function closeThen(action) {
+  function closeAndRun(action) {
     onClose();
     action();
   }
@@ -16,19 +16,19 @@ export function ColleagueSheet({ colleague, onChangeRole, onSendReset, onRemove,
       <OptionList
         options={ROLE_OPTIONS}
         value={colleague.role}
-        onChange={(role) => closeThen(() => onChangeRole(role))}
+        onChange={(role) => closeAndRun(() => onChangeRole(role))}
       />
       <Button
         title="Send password link"
         variant="secondary"
         icon="mail-outline"
-        onPress={() => closeThen(onSendReset)}
+        onPress={() => closeAndRun(onSendReset)}
       />
       <Button
         title="Remove from team"
         variant="danger"
         icon="person-remove-outline"
-        onPress={() => closeThen(onRemove)}
+        onPress={() => closeAndRun(onRemove)}
       />
     </Sheet>
   );

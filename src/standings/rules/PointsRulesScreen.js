@@ -14,7 +14,7 @@ import { SectionHeader } from '@src/ui/SectionHeader';
 import { Text } from '@src/ui/Text';
 
 import { PointsTableCard } from './PointsTableCard';
-import { TIE_BREAKS, describeWin, listEventRules, listSeasonRules } from './describeRules';
+import { TIE_BREAKS, describeWinPoints, listEventRules, listSeasonRules } from './describeRules';
 
 function RuleSection({ title, rules }) {
   return (
@@ -36,7 +36,7 @@ function RuleSection({ title, rules }) {
 }
 
 function PointsRules({ season }) {
-  const win = describeWin(season);
+  const win = describeWinPoints(season);
   return (
     <ScrollContent>
       <HeroCard accessible>

@@ -48,7 +48,7 @@ export function summarizeRules({ pointsBasis, countedEventLimit, pointsTable, sh
 }
 
 /** What a win earns, as a `title` and its sum as `text`. */
-export function describeWin({ pointsTable, showUpPoints }) {
+export function describeWinPoints({ pointsTable, showUpPoints }) {
   const [placementPoints] = pointsTable;
   return {
     title: `A win is worth ${formatPoints(placementPoints + showUpPoints)}`,

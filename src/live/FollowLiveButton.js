@@ -4,7 +4,7 @@ import { SCREEN_PADDING, radii, spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
 
 /** Floats over the list while another class is pulling, and goes back to following the action. */
-export function FollowButton({ className, onPress }) {
+export function FollowLiveButton({ className, onPress }) {
   return (
     <View style={styles.overlay}>
       <Button

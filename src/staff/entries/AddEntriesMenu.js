@@ -17,7 +17,7 @@ export function AddEntriesMenu({ entryClass, onClose }) {
 
   if (step === 'single') {
     const saveEntry = (payload) => writeWalkUpEntry(firebase, { uid: entryClass.uid, payload });
-    return <AddEntrySheet isOpen {...entryClass} onSubmit={saveEntry} onClose={onClose} />;
+    return <AddEntrySheet {...entryClass} onSubmit={saveEntry} onClose={onClose} />;
   }
 
   if (step !== 'menu') {

@@ -12,7 +12,11 @@ import { useEntryForm } from './useEntryForm';
 
 const NO_RECORDS = [];
 
-function OpenAddEntrySheet({
+/**
+ * Adds one entry at the end of `entries`, with any driver and vehicle or new ones. It closes when
+ * `onSubmit({ entry, newCompetitor, newVehicle })` resolves, and keeps the form if that rejects.
+ */
+export function AddEntrySheet({
   event,
   pullClass,
   entries,
@@ -94,12 +98,4 @@ function OpenAddEntrySheet({
       )}
     </ModalScreen>
   );
-}
-
-/**
- * Adds one entry at the end of `entries`, with any driver and vehicle or new ones. It closes when
- * `onSubmit({ entry, newCompetitor, newVehicle })` resolves, and keeps the form if that rejects.
- */
-export function AddEntrySheet({ isOpen, ...props }) {
-  return isOpen ? <OpenAddEntrySheet {...props} /> : null;
 }

@@ -14,7 +14,6 @@ export function WalkUpSheet({ scoringEvent, scoringClass, onClose }) {
 
   return (
     <AddEntrySheet
-      isOpen
       event={scoringClass.event}
       pullClass={scoringClass.pullClass}
       entries={scoringClass.entries}

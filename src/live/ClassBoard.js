@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useFavorites } from '@src/competitors/useFavorites';
-import { EventNotice } from '@src/schedule/EventNotice';
+import { EventNotice } from '@src/events/EventNotice';
 import { SCREEN_PADDING } from '@src/theme/metrics';
 import { EmptyState } from '@src/ui/EmptyState';
 import { SegmentedControl } from '@src/ui/SegmentedControl';

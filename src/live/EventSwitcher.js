@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { formatVenue } from '@src/schedule/eventText';
+import { formatVenue } from '@src/events/eventText';
 import { MIN_TOUCH_SIZE, spacing } from '@src/theme/metrics';
 import { Badge } from '@src/ui/Badge';
 import { Icon } from '@src/ui/Icon';

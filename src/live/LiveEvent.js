@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 
 import { useConnectionProbe } from '@src/data/connection/useConnectionProbe';
+import { formatCity } from '@src/events/eventText';
 import { joinDetails } from '@src/format/text';
-import { formatCity } from '@src/schedule/eventText';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
 import { TabScreen } from '@src/ui/Screen';
 import { useNow } from '@src/ui/useNow';

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { MonthHeader } from '@src/events/MonthHeader';
+import { formatVenue } from '@src/events/eventText';
+import { buildMonthItems } from '@src/events/monthItems';
 import { formatDate } from '@src/format/dateTime';
 import { joinPhrases } from '@src/format/text';
 import { openEventResults } from '@src/navigation/routes';
-import { DateBlock } from '@src/schedule/DateBlock';
-import { MonthHeader } from '@src/schedule/MonthHeader';
-import { formatVenue } from '@src/schedule/eventText';
-import { buildMonthItems } from '@src/schedule/monthItems';
 import { spacing } from '@src/theme/metrics';
 import { CardSlice } from '@src/ui/Card';
+import { DateBlock } from '@src/ui/DateBlock';
 import { ListRow } from '@src/ui/ListRow';
 import { VirtualList } from '@src/ui/VirtualList';
 

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
+import { formatCity } from '@src/events/eventText';
 import { formatDate } from '@src/format/dateTime';
 import { joinDetails, joinPhrases } from '@src/format/text';
 import { openEvent } from '@src/navigation/routes';
-import { formatCity } from '@src/schedule/eventText';
 import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
 import { Text } from '@src/ui/Text';
 import { Touchable } from '@src/ui/Touchable';

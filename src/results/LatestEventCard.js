@@ -2,10 +2,10 @@ import { View } from 'react-native';
 
 import { groupBy } from '@domain/collections';
 import { useEventWinners } from '@src/data/results';
+import { formatVenue } from '@src/events/eventText';
 import { formatDate } from '@src/format/dateTime';
 import { formatCount, joinDetails, joinPhrases } from '@src/format/text';
 import { openEventResults } from '@src/navigation/routes';
-import { formatVenue } from '@src/schedule/eventText';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { spacing } from '@src/theme/metrics';
 import { HeroCard } from '@src/ui/HeroCard';

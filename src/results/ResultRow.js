@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { describeResult } from '@src/format/describeResult';
 import { formatCount, joinDetails, joinPhrases } from '@src/format/text';
 import { Badge } from '@src/ui/Badge';
 import { Figure } from '@src/ui/Figure';
@@ -7,8 +8,6 @@ import { ListRow } from '@src/ui/ListRow';
 import { PositionBadge } from '@src/ui/PositionBadge';
 import { Text } from '@src/ui/Text';
 import { useRowWidthClass } from '@src/ui/useRowWidthClass';
-
-import { describeResult } from './describeResult';
 
 function Note({ text }) {
   if (!text) return null;

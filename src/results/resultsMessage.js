@@ -1,10 +1,10 @@
+import { formatVenue } from '@src/events/eventText';
 import { formatDate } from '@src/format/dateTime';
+import { describeResult } from '@src/format/describeResult';
 import { formatShortPosition } from '@src/format/pull';
 import { formatCount, joinDetails, joinLines, joinPhrases } from '@src/format/text';
-import { formatVenue } from '@src/schedule/eventText';
 
 import { describeMissingWinner } from './classResults';
-import { describeResult } from './describeResult';
 
 /** "T2. Dale Kuehl (Green Streak) – 318.62 ft, 19 pts". */
 function formatResultLine(result, decimalCount) {

@@ -4,7 +4,7 @@ import { useListedEvent } from '@src/data/events';
 import { combineQueries } from '@src/data/live/useLiveQuery';
 import { useEventResults } from '@src/data/results';
 import { useSeasons } from '@src/data/seasons';
-import { isClassFinished, useContestedClasses } from '@src/schedule/useContestedClasses';
+import { isClassFinished, useContestedClasses } from '@src/events/useContestedClasses';
 
 import { attachResults } from './classResults';
 

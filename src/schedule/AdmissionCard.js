@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { NO_PRICES_TEXT } from '@src/events/eventText';
 import { formatPrice } from '@src/format/price';
 import { joinPhrases } from '@src/format/text';
 import { MIN_TOUCH_SIZE, spacing } from '@src/theme/metrics';
@@ -7,7 +8,6 @@ import { Card, RowGroup } from '@src/ui/Card';
 import { Text } from '@src/ui/Text';
 
 import { SectionNote } from './SectionNote';
-import { NO_PRICES_TEXT } from './eventText';
 
 function PriceRow({ price }) {
   const amount = formatPrice(price.priceCents);

@@ -1,8 +1,7 @@
 import { formatCount, formatWeight, joinDetails, joinPhrases } from '@src/format/text';
+import { BadgedRow } from '@src/ui/BadgedRow';
 import { Icon } from '@src/ui/Icon';
 import { CLASS_STATUSES } from '@src/ui/StatusBadge';
-
-import { BadgedRow } from './BadgedRow';
 
 /** One class of an event. With entries it is a button that shows and hides them. */
 export function ClassRow({ pullClass, entries, hasStatus, isExpanded, onToggle }) {

@@ -1,8 +1,7 @@
 import { joinPhrases } from '@src/format/text';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
+import { BadgedRow } from '@src/ui/BadgedRow';
 import { Text } from '@src/ui/Text';
-
-import { BadgedRow } from './BadgedRow';
 
 function getEntryBadge(entry) {
   if (entry.scratched) return { label: 'Scratched', tone: 'accent' };

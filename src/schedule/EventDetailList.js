@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { groupBy } from '@domain/collections';
 import { useFavorites } from '@src/competitors/useFavorites';
+import { EventNotice } from '@src/events/EventNotice';
+import { isClassFinished } from '@src/events/useContestedClasses';
 import { openCompetitor } from '@src/navigation/routes';
 import { spacing } from '@src/theme/metrics';
 import { CardSlice } from '@src/ui/Card';
@@ -13,10 +15,8 @@ import { AdmissionCard } from './AdmissionCard';
 import { ClassRow } from './ClassRow';
 import { EntryRow } from './EntryRow';
 import { EventHero } from './EventHero';
-import { EventNotice } from './EventNotice';
 import { SectionNote } from './SectionNote';
 import { VenueCard } from './VenueCard';
-import { isClassFinished } from './useContestedClasses';
 
 const getItemType = (item) => item.type;
 

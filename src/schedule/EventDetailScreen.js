@@ -2,6 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { useEventEntries } from '@src/data/entries';
 import { useAdmissionPrices, useListedEvent } from '@src/data/events';
+import { formatEventMessage } from '@src/events/eventText';
+import { useContestedClasses } from '@src/events/useContestedClasses';
 import { IconButton } from '@src/ui/IconButton';
 import { NotFoundState } from '@src/ui/NotFoundState';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
@@ -9,8 +11,6 @@ import { StackScreen } from '@src/ui/Screen';
 import { shareText } from '@src/ui/shareText';
 
 import { EventDetailList } from './EventDetailList';
-import { formatEventMessage } from './eventText';
-import { useContestedClasses } from './useContestedClasses';
 
 /** Only the event is awaited, so that the address shows even when the rest cannot load. */
 export function EventDetailScreen() {

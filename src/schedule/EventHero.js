@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatCountdown } from '@src/events/eventText';
 import {
   formatDate,
   formatTime,
@@ -16,8 +17,6 @@ import { Stat } from '@src/ui/Stat';
 import { EventStatusBadge } from '@src/ui/StatusBadge';
 import { Text } from '@src/ui/Text';
 import { useNow } from '@src/ui/useNow';
-
-import { formatCountdown } from './eventText';
 
 const CLOCK_INTERVAL_MS = 15000;
 

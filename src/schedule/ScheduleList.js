@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
+import { MonthHeader } from '@src/events/MonthHeader';
+import { findLiveOrNextEvent, findNextEvent } from '@src/events/eventTiming';
+import { buildMonthItems } from '@src/events/monthItems';
 import { VirtualList } from '@src/ui/VirtualList';
 import { useNow } from '@src/ui/useNow';
 
-import { MonthHeader } from './MonthHeader';
 import { ScheduleRow } from './ScheduleRow';
-import { findLiveOrNextEvent, findNextEvent } from './eventTiming';
-import { buildMonthItems } from './monthItems';
 import { useRainOutEventIds } from './useRainOutEventIds';
 
 const CLOCK_INTERVAL_MS = 60000;

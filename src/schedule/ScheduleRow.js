@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { NO_PRICES_TEXT, formatEventTimes, formatVenue } from '@src/events/eventText';
+import { formatDaysUntilEvent, isEventPast } from '@src/events/eventTiming';
 import { formatDate } from '@src/format/dateTime';
 import { joinPhrases } from '@src/format/text';
 import { openEvent } from '@src/navigation/routes';
@@ -8,16 +10,14 @@ import { createThemedStyles, useTheme } from '@src/theme/ThemeProvider';
 import { spacing } from '@src/theme/metrics';
 import { Badge } from '@src/ui/Badge';
 import { Card } from '@src/ui/Card';
+import { DateBlock } from '@src/ui/DateBlock';
 import { Icon } from '@src/ui/Icon';
 import { EVENT_STATUSES } from '@src/ui/StatusBadge';
 import { Text } from '@src/ui/Text';
 import { Touchable } from '@src/ui/Touchable';
 import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 
-import { DateBlock } from './DateBlock';
 import { RESULTS_LINK_WIDTH, ResultsLink } from './ResultsLink';
-import { NO_PRICES_TEXT, formatEventTimes, formatVenue } from './eventText';
-import { formatDaysUntilEvent, isEventPast } from './eventTiming';
 
 function getBadge(event, isNext, nowMs) {
   if (event.status === 'live' || event.status === 'cancelled') return EVENT_STATUSES[event.status];

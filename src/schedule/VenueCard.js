@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { VenueMapCard } from '@src/events/VenueMapCard';
+import { formatAddress } from '@src/events/eventText';
 import { spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
 import { Text } from '@src/ui/Text';
 
-import { VenueMapCard } from './VenueMapCard';
 import { openDirections } from './directions';
-import { formatAddress } from './eventText';
 
 /** The address and Directions show whether or not the map does. */
 export function VenueCard({ event }) {

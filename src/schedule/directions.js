@@ -1,9 +1,8 @@
 import { Platform } from 'react-native';
 
+import { formatCity } from '@src/events/eventText';
 import { joinPhrases } from '@src/format/text';
 import { openUrl } from '@src/ui/openUrl';
-
-import { formatCity } from './eventText';
 
 /** encodeURIComponent keeps parentheses, which delimit the label of a geo: URI. */
 function encodeText(text) {

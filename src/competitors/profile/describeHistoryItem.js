@@ -1,8 +1,8 @@
 import { MAIN_ATTEMPT, findPull } from '@domain/pulls';
 import { formatDate } from '@src/format/dateTime';
+import { describeResult } from '@src/format/describeResult';
 import { formatPosition, formatPullWithUnit } from '@src/format/pull';
 import { formatCount, joinDetails, joinPhrases, preventWrap } from '@src/format/text';
-import { describeResult } from '@src/results/describeResult';
 
 const PENDING_OUTCOME_LABELS = { entered: 'Entered', cancelled: 'Event cancelled' };
 

@@ -1,8 +1,8 @@
 import { useEventsByStatus, useLatestFinalEvent } from '@src/data/events';
 import { combineQueries } from '@src/data/live/useLiveQuery';
 import { useCurrentSeason } from '@src/data/seasons';
-import { EventNotice } from '@src/schedule/EventNotice';
-import { findNextEvent } from '@src/schedule/eventTiming';
+import { EventNotice } from '@src/events/EventNotice';
+import { findNextEvent } from '@src/events/eventTiming';
 import { NoSeasonState } from '@src/seasons/NoSeasonState';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
 import { ScrollContent } from '@src/ui/ScrollContent';

@@ -3,8 +3,8 @@ import { Duration } from 'luxon';
 import { View } from 'react-native';
 
 import { useConnectionProbe } from '@src/data/connection/useConnectionProbe';
+import { getEventStartMs } from '@src/events/eventTiming';
 import { formatCount, joinPhrases } from '@src/format/text';
-import { getEventStartMs } from '@src/schedule/eventTiming';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { radii, spacing } from '@src/theme/metrics';
 import { Text } from '@src/ui/Text';

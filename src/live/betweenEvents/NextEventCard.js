@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatVenue } from '@src/events/eventText';
 import { formatDate, formatEventTime } from '@src/format/dateTime';
 import { joinDetails } from '@src/format/text';
 import { openEvent } from '@src/navigation/routes';
-import { formatVenue } from '@src/schedule/eventText';
 import { spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
 import { HeroCard } from '@src/ui/HeroCard';

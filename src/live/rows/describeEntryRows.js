@@ -1,7 +1,7 @@
 import { countHooksUntil } from '@domain/classProgress';
 import { MAIN_ATTEMPT, findPull } from '@domain/pulls';
+import { describeResult } from '@src/format/describeResult';
 import { joinDetails, joinPhrases } from '@src/format/text';
-import { describeResult } from '@src/results/describeResult';
 
 import { getTrackPercent } from '../trackScale';
 

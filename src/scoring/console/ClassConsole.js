@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useUploadQueue } from '@src/data/uploadQueue/useUploadQueue';
 import { joinDetails } from '@src/format/text';
-import { useLeaveGuard } from '@src/staff/form/useLeaveGuard';
+import { useLeaveGuard } from '@src/navigation/useLeaveGuard';
 import { spacing } from '@src/theme/metrics';
 import { IconButton } from '@src/ui/IconButton';
 import { StackScreen } from '@src/ui/Screen';

@@ -2,12 +2,12 @@ import * as Haptics from 'expo-haptics';
 import { useRef, useState } from 'react';
 
 import { useSession } from '@src/auth/SessionProvider';
+import { useStaffName } from '@src/auth/useStaffName';
 import { useUploadQueue } from '@src/data/uploadQueue/useUploadQueue';
 import { useConfirm } from '@src/ui/ConfirmProvider';
 
 import { buildStartEventQuestion } from '../questions';
 import { runWithErrorToast } from '../runWithErrorToast';
-import { useStaffName } from '../useStaffName';
 import { buildDrafts, findColleagueUid, invertChange, isChangeIntact } from './classChanges';
 import { buildTakeoverQuestion } from './consoleQuestions';
 

@@ -1,8 +1,8 @@
+import { useStaffName } from '@src/auth/useStaffName';
 import { RowGroup } from '@src/ui/Card';
 import { ListRow } from '@src/ui/ListRow';
 
 import { describeHookValues } from '../describeHook';
-import { useStaffName } from '../useStaffName';
 
 /** Both values of a conflicting hook. `onChoose` receives 'local' or 'server'. */
 export function ConflictChoice({ problem: { localValues, serverHook }, decimalCount, onChoose }) {

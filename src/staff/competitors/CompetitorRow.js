@@ -1,7 +1,7 @@
 import { getFullName } from '@domain/competitorNames';
 import { joinPhrases } from '@src/format/text';
 import { Avatar } from '@src/ui/Avatar';
-import { BadgedRow } from '@src/schedule/BadgedRow';
+import { BadgedRow } from '@src/ui/BadgedRow';
 
 export const getCompetitorSearchTexts = (competitor) => [
   getFullName(competitor),

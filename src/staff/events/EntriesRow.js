@@ -1,5 +1,5 @@
 import { formatCount } from '@src/format/text';
-import { BadgedRow } from '@src/schedule/BadgedRow';
+import { BadgedRow } from '@src/ui/BadgedRow';
 import { RowGroup } from '@src/ui/Card';
 import { EVENT_STATUSES } from '@src/ui/StatusBadge';
 

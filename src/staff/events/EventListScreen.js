@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useSeasonEvents } from '@src/data/events';
+import { formatCity } from '@src/events/eventText';
 import { formatDate } from '@src/format/dateTime';
 import { joinPhrases } from '@src/format/text';
-import { DateBlock } from '@src/schedule/DateBlock';
-import { formatCity } from '@src/schedule/eventText';
 import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
 import { spacing } from '@src/theme/metrics';
+import { DateBlock } from '@src/ui/DateBlock';
 import { ListRow } from '@src/ui/ListRow';
 import { EVENT_STATUSES, EventStatusBadge } from '@src/ui/StatusBadge';
 import { Text } from '@src/ui/Text';

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
 import { coordinatesField } from '@domain/schemas/eventSchema';
-import { VenueMapCard } from '@src/schedule/VenueMapCard';
+import { VenueMapCard } from '@src/events/VenueMapCard';
 import { SectionHeader } from '@src/ui/SectionHeader';
 
 import { FieldRow } from '../fields/FieldRow';

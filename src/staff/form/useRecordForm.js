@@ -4,9 +4,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
+import { useLeaveGuard } from '@src/navigation/useLeaveGuard';
 import { showSuccessToast } from '@src/ui/toast';
 
-import { useLeaveGuard } from './useLeaveGuard';
 import { useServerAction } from './useServerAction';
 
 const isEqual = (a, b) => JSON.stringify(a) === JSON.stringify(b);

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
+import { formatCity } from '@src/events/eventText';
 import { formatDate } from '@src/format/dateTime';
 import { joinDetails } from '@src/format/text';
-import { formatCity } from '@src/schedule/eventText';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { radii, spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';

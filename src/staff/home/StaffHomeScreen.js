@@ -3,7 +3,7 @@ import { useSeasonClasses } from '@src/data/classes';
 import { useHasCompetitors } from '@src/data/competitors';
 import { useSeasonEvents } from '@src/data/events';
 import { combineQueries } from '@src/data/live/useLiveQuery';
-import { findLiveOrNextEvent } from '@src/schedule/eventTiming';
+import { findLiveOrNextEvent } from '@src/events/eventTiming';
 import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
 import { Button } from '@src/ui/Button';
 import { RowGroup } from '@src/ui/Card';

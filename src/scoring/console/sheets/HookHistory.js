@@ -1,3 +1,4 @@
+import { useStaffName } from '@src/auth/useStaffName';
 import { useHookRevisions } from '@src/data/hookRevisions';
 import { useUploadQueue } from '@src/data/uploadQueue/useUploadQueue';
 import { formatInstant } from '@src/format/dateTime';
@@ -10,7 +11,6 @@ import { useNow } from '@src/ui/useNow';
 
 import { describeHookValues } from '../../describeHook';
 import { UPLOAD_STATUSES } from '../../uploads/UploadBadge';
-import { useStaffName } from '../../useStaffName';
 
 const CLOCK_INTERVAL_MS = 60000;
 

@@ -1,5 +1,6 @@
-import { useSession } from '@src/auth/SessionProvider';
 import { useStaffUsers } from '@src/data/staffUsers';
+
+import { useSession } from './SessionProvider';
 
 /** Returns `getStaffName(uid)`: "you", an e-mail address, or "a colleague" while offline. */
 export function useStaffName() {

@@ -1,6 +1,7 @@
 import { MAIN_ATTEMPT, findPull } from '@domain/pulls';
-import { formatPosition, formatPull, formatPullOffs, formatPullWithUnit } from '@src/format/pull';
-import { joinPhrases } from '@src/format/text';
+
+import { formatPosition, formatPull, formatPullOffs, formatPullWithUnit } from './pull';
+import { joinPhrases } from './text';
 
 const OUTCOME_LABELS = {
   exhibition: 'Exhibition',

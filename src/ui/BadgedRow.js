@@ -1,9 +1,10 @@
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '@src/theme/metrics';
-import { Badge } from '@src/ui/Badge';
-import { ListRow } from '@src/ui/ListRow';
-import { useIsTextLarge } from '@src/ui/useIsTextLarge';
+
+import { Badge } from './Badge';
+import { ListRow } from './ListRow';
+import { useIsTextLarge } from './useIsTextLarge';
 
 /** A ListRow with an optional `badge` (Badge's props) before `trailing`, or at large text under the title. */
 export function BadgedRow({ badge, trailing, ...props }) {

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '@src/format/dateTime';
-import { Text } from '@src/ui/Text';
+
+import { Text } from './Text';
 
 // The block sits beside text that wraps, so it grows less than that text does.
 const MAX_LABEL_SCALE = 1.3;

@@ -13,8 +13,6 @@ import { VirtualList } from '@src/ui/VirtualList';
 
 import { useFavorites } from './useFavorites';
 
-const getItemType = (item) => item.type;
-
 const DriverRow = memo(function DriverRow({ driver, isFirst, isLast, isFavorite, onToggle }) {
   return (
     <CardSlice isFirst={isFirst} isLast={isLast} style={styles.slice}>
@@ -52,7 +50,7 @@ export function DriverList({ items, ...props }) {
     );
   }
 
-  return <VirtualList data={items} renderItem={renderItem} getItemType={getItemType} {...props} />;
+  return <VirtualList data={items} renderItem={renderItem} {...props} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { groupBy } from '@domain/collections';
 import { compareByLastName, getFullName } from '@domain/competitorNames';
 import { normalizeText } from '@domain/normalizeText';
+import { markCardEnds } from '@src/ui/markCardEnds';
 
 const OTHER_INITIAL = '#';
 
@@ -25,13 +26,9 @@ function getInitial(driver) {
 
 /** List items for one card of drivers. `sectionId` keeps ids unique when a driver is in two cards. */
 export function buildDriverItems(drivers, sectionId) {
-  return drivers.map((driver, index) => ({
-    type: 'driver',
-    id: `${sectionId}/${driver.id}`,
-    driver,
-    isFirst: index === 0,
-    isLast: index === drivers.length - 1,
-  }));
+  return markCardEnds(
+    drivers.map((driver) => ({ type: 'driver', id: `${sectionId}/${driver.id}`, driver })),
+  );
 }
 
 function buildSection(title, drivers, initial) {

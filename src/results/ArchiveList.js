@@ -15,8 +15,6 @@ import { VirtualList } from '@src/ui/VirtualList';
 
 import { LatestEventCard } from './LatestEventCard';
 
-const getItemType = (item) => item.type;
-
 function renderItem({ item }) {
   if (item.type === 'month') return <MonthHeader title={item.title} />;
   const { event, isFirst, isLast } = item;
@@ -45,7 +43,6 @@ export function ArchiveList({ events, hasHero, header }) {
     <VirtualList
       data={items}
       renderItem={renderItem}
-      getItemType={getItemType}
       ListHeaderComponent={
         <>
           {header}

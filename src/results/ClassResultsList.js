@@ -6,22 +6,17 @@ import { openCompetitor } from '@src/navigation/routes';
 import { spacing } from '@src/theme/metrics';
 import { CardSlice } from '@src/ui/Card';
 import { VirtualList } from '@src/ui/VirtualList';
+import { markCardEnds } from '@src/ui/markCardEnds';
 
 import { ClassOutcomeCard } from './ClassOutcomeCard';
 import { ResultRow } from './ResultRow';
 
-const getItemType = (item) => item.type;
-
 function buildItems(classes) {
   return classes.flatMap((pullClass) => [
     { type: 'outcome', id: `class/${pullClass.id}`, pullClass },
-    ...pullClass.results.map((result, index) => ({
-      type: 'result',
-      id: result.entryId,
-      result,
-      isFirst: index === 0,
-      isLast: index === pullClass.results.length - 1,
-    })),
+    ...markCardEnds(
+      pullClass.results.map((result) => ({ type: 'result', id: result.entryId, result })),
+    ),
   ]);
 }
 
@@ -49,14 +44,7 @@ export function ClassResultsList({ classes, decimalCount, header }) {
     );
   }
 
-  return (
-    <VirtualList
-      data={items}
-      renderItem={renderItem}
-      getItemType={getItemType}
-      ListHeaderComponent={header}
-    />
-  );
+  return <VirtualList data={items} renderItem={renderItem} ListHeaderComponent={header} />;
 }
 
 const styles = StyleSheet.create({

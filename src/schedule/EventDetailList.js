@@ -18,8 +18,6 @@ import { EventHero } from './EventHero';
 import { SectionNote } from './SectionNote';
 import { VenueCard } from './VenueCard';
 
-const getItemType = (item) => item.type;
-
 /** A 'class' item for each class, followed by an 'entry' item for each entry of an expanded one. */
 function buildItems(classes, entries, expandedClassIds) {
   const entriesByClassId = groupBy(entries, (entry) => entry.classId);
@@ -77,7 +75,6 @@ export function EventDetailList({ event, prices, classesQuery, entries }) {
     <VirtualList
       data={items}
       renderItem={renderItem}
-      getItemType={getItemType}
       ListHeaderComponent={
         <View style={styles.header}>
           <EventHero

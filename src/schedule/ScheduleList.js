@@ -11,8 +11,6 @@ import { useRainOutEventIds } from './useRainOutEventIds';
 
 const CLOCK_INTERVAL_MS = 60000;
 
-const getItemType = (item) => item.type;
-
 /**
  * The item above the live or next event: its month, or the event before it as a sign that the list
  * continues upward. Undefined when the list opens at the top.
@@ -44,12 +42,5 @@ export function ScheduleList({ season, events }) {
     );
   }
 
-  return (
-    <VirtualList
-      data={items}
-      renderItem={renderItem}
-      getItemType={getItemType}
-      initialScrollIndex={initialIndex}
-    />
-  );
+  return <VirtualList data={items} renderItem={renderItem} initialScrollIndex={initialIndex} />;
 }

@@ -11,8 +11,6 @@ import { VirtualList } from '@src/ui/VirtualList';
 import { SponsorCard } from './SponsorCard';
 import { buildGridItems } from './buildGridItems';
 
-const getItemType = (item) => item.type;
-
 function renderItem({ item }) {
   if (item.type === 'header') return <SectionHeader title={item.title} style={styles.header} />;
   return (
@@ -32,11 +30,7 @@ export function SponsorsScreen() {
       <QueryBoundary query={query} hasHero>
         {() =>
           query.data.length > 0 ? (
-            <VirtualList
-              data={buildGridItems(query.data)}
-              renderItem={renderItem}
-              getItemType={getItemType}
-            />
+            <VirtualList data={buildGridItems(query.data)} renderItem={renderItem} />
           ) : (
             <EmptyState
               icon="ribbon-outline"

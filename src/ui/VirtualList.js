@@ -11,6 +11,7 @@ import { useBottomInset } from './Screen';
 const NO_SCROLL_ANCHOR = { disabled: true };
 
 const getItemId = (item) => item.id;
+const getItemType = (item) => item.type;
 
 /**
  * Layout events are asynchronous. FlashList 2.0 throws on one whose `index` is past the end of a
@@ -42,6 +43,7 @@ export function VirtualList(props) {
   return (
     <FlashList
       keyExtractor={getItemId}
+      getItemType={getItemType}
       CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

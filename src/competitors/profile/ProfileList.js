@@ -5,22 +5,15 @@ import { PointsRulesLink } from '@src/standings/rules/PointsRulesLink';
 import { spacing } from '@src/theme/metrics';
 import { SectionHeader } from '@src/ui/SectionHeader';
 import { VirtualList } from '@src/ui/VirtualList';
+import { markCardEnds } from '@src/ui/markCardEnds';
 
 import { ClassSummaryCard } from './ClassSummaryCard';
 import { GuestDriveCard } from './GuestDriveCard';
 import { HistoryRow } from './HistoryRow';
 
-const getCellType = (cell) => cell.type;
-
 function listSectionCells(title, items) {
   if (items.length === 0) return [];
-  const rows = items.map((item, index) => ({
-    type: 'entry',
-    id: item.entryId,
-    item,
-    isFirst: index === 0,
-    isLast: index === items.length - 1,
-  }));
+  const rows = markCardEnds(items.map((item) => ({ type: 'entry', id: item.entryId, item })));
   return [{ type: 'header', id: title, title }, ...rows];
 }
 
@@ -72,7 +65,6 @@ export function ProfileList({ competitorId, season, profileSeason, ...props }) {
   return (
     <VirtualList
       data={cells}
-      getItemType={getCellType}
       renderItem={renderCell}
       ListFooterComponent={cells.length > 0 ? <PointsRulesLink season={season} /> : null}
       ListFooterComponentStyle={styles.footer}

@@ -24,8 +24,3 @@ export function useContestedClasses(eventId, seasonId) {
   );
   return { ...combineQueries(eventClassesQuery, seasonClassesQuery), data };
 }
-
-/** Whether the class is final or rained out. */
-export function isClassFinished({ status }) {
-  return status === 'final' || status === 'cancelled';
-}

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
+import { isClassClosed } from '@domain/statusMoves';
 import { useListedEvent } from '@src/data/events';
 import { combineQueries } from '@src/data/live/useLiveQuery';
 import { useEventResults } from '@src/data/results';
 import { useSeasons } from '@src/data/seasons';
-import { isClassFinished, useContestedClasses } from '@src/events/useContestedClasses';
+import { useContestedClasses } from '@src/events/useContestedClasses';
 
 import { attachResults } from './classResults';
 
@@ -18,7 +19,11 @@ export function useEventResultsData(eventId) {
   const seasonsQuery = useSeasons();
 
   const classes = useMemo(
-    () => attachResults(classesQuery.data.filter(isClassFinished), resultsQuery.data ?? []),
+    () =>
+      attachResults(
+        classesQuery.data.filter(({ status }) => isClassClosed(status)),
+        resultsQuery.data ?? [],
+      ),
     [classesQuery.data, resultsQuery.data],
   );
 

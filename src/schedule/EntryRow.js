@@ -1,12 +1,8 @@
 import { joinPhrases } from '@src/format/text';
 import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { BadgedRow } from '@src/ui/BadgedRow';
+import { getEntryBadge } from '@src/ui/StatusBadge';
 import { Text } from '@src/ui/Text';
-
-function getEntryBadge(entry) {
-  if (entry.scratched) return { label: 'Scratched', tone: 'accent' };
-  return entry.exhibition ? { label: 'Exhibition', tone: 'info' } : null;
-}
 
 /** One line of a class's entry list. Other props go to ListRow. */
 export function EntryRow({ entry, ...props }) {

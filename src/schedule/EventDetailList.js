@@ -2,9 +2,9 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { groupBy } from '@domain/collections';
+import { isClassClosed } from '@domain/statusMoves';
 import { useFavorites } from '@src/competitors/useFavorites';
 import { EventNotice } from '@src/events/EventNotice';
-import { isClassFinished } from '@src/events/useContestedClasses';
 import { openCompetitor } from '@src/navigation/routes';
 import { spacing } from '@src/theme/metrics';
 import { CardSlice } from '@src/ui/Card';
@@ -79,7 +79,9 @@ export function EventDetailList({ event, prices, classesQuery, entries }) {
         <View style={styles.header}>
           <EventHero
             event={event}
-            hasResults={event.status === 'final' || classes.some(isClassFinished)}
+            hasResults={
+              event.status === 'final' || classes.some(({ status }) => isClassClosed(status))
+            }
           />
           <EventNotice event={event} />
           <VenueCard event={event} />

@@ -23,3 +23,9 @@ export function EventStatusBadge({ status, style }) {
 export function ClassStatusBadge({ status, style }) {
   return <Badge {...CLASS_STATUSES[status]} style={style} />;
 }
+
+/** Badge's props for a scratched or exhibition entry, and null for any other. */
+export function getEntryBadge(entry) {
+  if (entry.scratched) return { label: 'Scratched', tone: 'accent' };
+  return entry.exhibition ? { label: 'Exhibition', tone: 'info' } : null;
+}

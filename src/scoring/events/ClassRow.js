@@ -4,11 +4,11 @@ import { formatAttempt } from '@src/format/pull';
 import { formatCount, joinPhrases } from '@src/format/text';
 import { spacing } from '@src/theme/metrics';
 import { ActionList } from '@src/ui/ActionList';
+import { BadgeLine } from '@src/ui/BadgeLine';
 import { IconButton } from '@src/ui/IconButton';
 import { ListRow } from '@src/ui/ListRow';
 import { Sheet } from '@src/ui/Sheet';
-import { CLASS_STATUSES, ClassStatusBadge } from '@src/ui/StatusBadge';
-import { Text } from '@src/ui/Text';
+import { CLASS_STATUSES } from '@src/ui/StatusBadge';
 import { useDisclosure } from '@src/ui/useDisclosure';
 
 import { listStatusActions } from '../listStatusActions';
@@ -34,14 +34,7 @@ export function ClassRow({ scoringClass, statusMoves }) {
         icon={pullClass.vehicleType}
         title={pullClass.name}
         label={joinPhrases(pullClass.name, CLASS_STATUSES[status].label, progressText)}
-        footer={
-          <View style={styles.details}>
-            <ClassStatusBadge status={status} />
-            <Text variant="secondary" color="secondaryText">
-              {progressText}
-            </Text>
-          </View>
-        }
+        footer={<BadgeLine badge={CLASS_STATUSES[status]} text={progressText} />}
         hasChevron={actions.length === 0}
         onPress={() => openConsole(scoringClass)}
         style={styles.link}
@@ -65,12 +58,5 @@ export function ClassRow({ scoringClass, statusMoves }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   link: { flex: 1, paddingVertical: spacing.md },
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    marginTop: spacing.xs,
-  },
   button: { marginRight: spacing.xs },
 });

@@ -4,12 +4,8 @@ import { joinPhrases } from '@src/format/text';
 import { Badge } from '@src/ui/Badge';
 import { Icon } from '@src/ui/Icon';
 import { ListRow } from '@src/ui/ListRow';
+import { getEntryBadge } from '@src/ui/StatusBadge';
 import { Text } from '@src/ui/Text';
-
-function getEntryBadge(entry) {
-  if (entry.scratched) return { label: 'Scratched', tone: 'accent' };
-  return entry.exhibition ? { label: 'Exhibition', tone: 'info' } : null;
-}
 
 export function EntryRow({ entry, hookNumber, ...props }) {
   const badge = getEntryBadge(entry);

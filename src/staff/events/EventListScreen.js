@@ -1,15 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-
 import { useSeasonEvents } from '@src/data/events';
 import { formatCity } from '@src/events/eventText';
 import { formatDate } from '@src/format/dateTime';
 import { joinPhrases } from '@src/format/text';
 import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
-import { spacing } from '@src/theme/metrics';
+import { BadgeLine } from '@src/ui/BadgeLine';
 import { DateBlock } from '@src/ui/DateBlock';
 import { ListRow } from '@src/ui/ListRow';
-import { EVENT_STATUSES, EventStatusBadge } from '@src/ui/StatusBadge';
-import { Text } from '@src/ui/Text';
+import { EVENT_STATUSES } from '@src/ui/StatusBadge';
 
 import { SeasonRecordListScreen } from '../list/SeasonRecordListScreen';
 import { openNewRecord, openRecord } from '../routes';
@@ -33,14 +30,7 @@ function EventRow({ record: event }) {
         formatCity(event),
         EVENT_STATUSES[event.status].label,
       )}
-      footer={
-        <View style={styles.details}>
-          <EventStatusBadge status={event.status} />
-          <Text variant="secondary" color="secondaryText">
-            {formatCity(event)}
-          </Text>
-        </View>
-      }
+      footer={<BadgeLine badge={EVENT_STATUSES[event.status]} text={formatCity(event)} />}
       hasChevron
       onPress={() => openRecord('events', event.id)}
     />
@@ -62,13 +52,3 @@ export function EventListScreen() {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    marginTop: spacing.xs,
-  },
-});

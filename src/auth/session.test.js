@@ -5,6 +5,7 @@ import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
 
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { buildStaffUser } from '../../tests/support/documents';
+import { pressControl } from '../../tests/support/screens/controls';
 import { createMemoryAuthClient } from '../../tests/support/screens/createMemoryAuthClient';
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
 import { storeQueue } from '../../tests/support/screens/storeQueue';
@@ -19,11 +20,6 @@ const HOOK_DRAFT = buildSaveHook({
   baseRevision: 0,
 });
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
-}
-
 async function renderSignedOut(path = '/sign-in') {
   const authClient = createMemoryAuthClient({ logins: [scorekeeper] });
   const app = await renderApp(path, {
@@ -36,7 +32,7 @@ async function renderSignedOut(path = '/sign-in') {
 async function submitSignIn({ email, password }) {
   fireEvent.changeText(screen.getByLabelText('E-mail'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await pressButton('Sign in');
+  await pressControl('Sign in');
 }
 
 beforeEach(() => {
@@ -89,7 +85,7 @@ describe('sign-in', () => {
   it('names each empty field', async () => {
     await renderSignedOut();
 
-    await pressButton('Sign in');
+    await pressControl('Sign in');
 
     expect(screen.getByText('Enter an e-mail address')).toBeOnTheScreen();
     expect(screen.getByText('Enter your password')).toBeOnTheScreen();
@@ -99,7 +95,7 @@ describe('sign-in', () => {
     const { authClient } = await renderSignedOut();
     fireEvent.changeText(screen.getByLabelText('E-mail'), 'Pat@Example.com ');
 
-    await pressButton('Forgot password?');
+    await pressControl('Forgot password?');
 
     expect(authClient.sendPasswordReset).toHaveBeenCalledWith('pat@example.com');
   });
@@ -107,7 +103,7 @@ describe('sign-in', () => {
   it('asks for the address before sending a reset link', async () => {
     const { authClient } = await renderSignedOut();
 
-    await pressButton('Forgot password?');
+    await pressControl('Forgot password?');
 
     expect(screen.getByText('Enter an e-mail address')).toBeOnTheScreen();
     expect(authClient.sendPasswordReset).not.toHaveBeenCalled();
@@ -187,7 +183,7 @@ describe('queued work', () => {
     await storeQueue(noRole, [HOOK_DRAFT]);
     const app = await renderApp('/staff/team', { login: noRole });
 
-    await pressButton('Sign out');
+    await pressControl('Sign out');
 
     expect(screen.getByText('1 change not uploaded yet')).toBeOnTheScreen();
     expect(app.services.authClient.signOut).not.toHaveBeenCalled();

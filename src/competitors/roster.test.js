@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildCompetitor, buildVehicle } from '../../tests/support/documents';
-import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
+import { pressControl } from '../../tests/support/screens/controls';
+import { renderApp } from '../../tests/support/screens/renderApp';
 import { buildSectionItems } from './rosterItems';
 
 const documents = {
@@ -18,11 +19,6 @@ function getListedNames() {
   return screen
     .queryAllByRole('button', { name: /^(Unf|F)ollow / })
     .map((button) => button.props.accessibilityLabel.replace(/^\w+ /, ''));
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 function searchRoster(queryText) {
@@ -95,7 +91,7 @@ describe('the roster', () => {
   test('a row opens the profile', async () => {
     const app = await renderApp('/competitors', { documents });
 
-    await pressButton(/^Sam Dunn/);
+    await pressControl(/^Sam Dunn/);
 
     expect(app.getPathname()).toBe('/competitors/sam');
   });
@@ -112,7 +108,7 @@ describe('Following', () => {
 
   test('a followed driver survives a restart', async () => {
     const app = await renderApp('/competitors', { documents });
-    await pressButton('Follow Sam Dunn');
+    await pressControl('Follow Sam Dunn');
     app.unmount();
 
     await renderApp('/following', { documents });
@@ -124,7 +120,7 @@ describe('Following', () => {
     await AsyncStorage.setItem('favorites:v1', '["ike"]');
     const app = await renderApp('/following', { documents });
 
-    await pressButton('Find more drivers');
+    await pressControl('Find more drivers');
 
     expect(app.getPathname()).toBe('/competitors');
   });
@@ -133,7 +129,7 @@ describe('Following', () => {
     await AsyncStorage.setItem('favorites:v1', '["ike"]');
     await renderApp('/following', { documents });
 
-    await pressButton('Unfollow Ike de Boer');
+    await pressControl('Unfollow Ike de Boer');
 
     expect(screen.getByText('Not following anyone yet')).toBeOnTheScreen();
   });

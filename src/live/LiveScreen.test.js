@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
 
 import { FAVORITES_PREFERENCE } from '@src/data/preferences';
@@ -13,6 +13,7 @@ import {
   buildHook,
   buildScoredClass,
 } from '../../tests/support/documents';
+import { pressControl } from '../../tests/support/screens/controls';
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
 
 const ENTRIES = [
@@ -39,11 +40,6 @@ const MOD_STARTED = {
 
 function renderLive(documents = buildDocuments(), { path = '/', ...options } = {}) {
   return renderApp(path, { documents, now: FIXED_NOW, ...options });
-}
-
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 const getHeroLabel = () => screen.getByRole('summary').props['aria-label'];
@@ -119,7 +115,7 @@ describe('a live event', () => {
   test('the leaderboard is in position order', async () => {
     await renderLive();
 
-    await press('tab', 'Leaderboard');
+    await pressControl('Leaderboard', 'tab');
 
     expect(getRowTitles().slice(0, 2)).toEqual(['Dale Kuehl', 'Wade Brandt']);
   });
@@ -133,7 +129,7 @@ describe('a live event', () => {
   test('a row opens the profile of its driver', async () => {
     const app = await renderLive();
 
-    await press('button', /^Dale Kuehl/);
+    await pressControl(/^Dale Kuehl/);
 
     expect(app.getPathname()).toBe('/competitors/dale-kuehl');
   });
@@ -231,7 +227,7 @@ describe('following the action', () => {
 
   test('a picked class stays when the next class starts', async () => {
     const app = await renderLive(TWO_CLASSES);
-    await press('tab', /^Pro Stock/);
+    await pressControl(/^Pro Stock/, 'tab');
 
     await app.writeDocuments(MOD_STARTED);
 
@@ -240,8 +236,8 @@ describe('following the action', () => {
 
   test('"Follow live" follows the action again', async () => {
     const app = await renderLive(TWO_CLASSES);
-    await press('tab', /^Mod 4x4/);
-    await press('button', 'Follow live: Pro Stock');
+    await pressControl(/^Mod 4x4/, 'tab');
+    await pressControl('Follow live: Pro Stock');
     expect(getSelectedTab(/^Pro Stock/)).toBeOnTheScreen();
 
     await app.writeDocuments(MOD_STARTED);
@@ -252,7 +248,7 @@ describe('following the action', () => {
   test('a class switch flashes no row', async () => {
     await renderLive(TWO_CLASSES, { path: '/?classId=mod' });
 
-    await press('tab', /^Pro Stock/);
+    await pressControl(/^Pro Stock/, 'tab');
 
     expect(screen.queryByTestId('row-flash')).toBeNull();
   });
@@ -293,9 +289,9 @@ describe('route parameters', () => {
 
   test('the second live event is reachable from the header', async () => {
     await renderLive(twoEvents);
-    await press('button', '2 events are live, choose one');
+    await pressControl('2 events are live, choose one');
 
-    await press('radio', /^Badger Bluff Shootout/);
+    await pressControl(/^Badger Bluff Shootout/, 'radio');
 
     expect(getHeroLabel()).toMatch('Nora Pike');
   });
@@ -386,7 +382,7 @@ describe('connection', () => {
   test('the server is not probed while another tab is in view', async () => {
     const app = await renderLive();
     const probeServer = jest.spyOn(app.database, 'probeServer');
-    await press('tab', 'More');
+    await pressControl('More', 'tab');
 
     await advanceTime(60000);
 
@@ -423,7 +419,7 @@ describe('connection', () => {
     const app = await renderLive(buildDocuments(), { serverState: 'failing' });
     app.database.setServerState('answering');
 
-    await press('button', 'Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('287.10')).toBeOnTheScreen();
   });

@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { TEST_LOGINS } from '../../dev/testLogins';
 import manifest from '../../package.json';
-import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
+import { pressControl } from '../../tests/support/screens/controls';
+import { renderApp } from '../../tests/support/screens/renderApp';
 import notices from './notices.json';
 
 jest.mock('expo-constants', () => ({
@@ -11,11 +12,6 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { expoConfig: { version: '4.5.6' } },
 }));
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
 
 describe('More', () => {
   test.each([
@@ -29,7 +25,7 @@ describe('More', () => {
   ])('%s opens %s', async (name, expectedPath) => {
     const app = await renderApp('/more');
 
-    await pressControl('button', name);
+    await pressControl(name);
 
     expect(app.getPathname()).toBe(expectedPath);
   });
@@ -37,7 +33,7 @@ describe('More', () => {
   test('signed-in staff go straight to Staff home', async () => {
     const app = await renderApp('/more', { login: TEST_LOGINS.staff });
 
-    await pressControl('button', /^Staff home/);
+    await pressControl(/^Staff home/);
 
     expect(app.getPathname()).toBe('/staff');
   });
@@ -47,14 +43,14 @@ describe('Appearance', () => {
   test('"Dark" switches the palette', async () => {
     await renderApp('/appearance');
 
-    await pressControl('radio', /^Dark/);
+    await pressControl(/^Dark/, 'radio');
 
     expect(screen.getByRole('heading', { name: 'Appearance' })).toHaveStyle({ color: '#e5e7eb' });
   });
 
   test('the choice survives a restart', async () => {
     const app = await renderApp('/appearance');
-    await pressControl('radio', /^Dark/);
+    await pressControl(/^Dark/, 'radio');
     app.unmount();
 
     await renderApp('/appearance');
@@ -66,7 +62,7 @@ describe('Appearance', () => {
     await renderApp('/appearance');
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('database or disk is full'));
 
-    await pressControl('radio', /^Dark/);
+    await pressControl(/^Dark/, 'radio');
 
     expect(screen.getByText(/out of space/)).toBeOnTheScreen();
   });

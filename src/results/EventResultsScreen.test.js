@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { Dimensions, Share } from 'react-native';
 
 import { buildScoredClass, buildSeason } from '../../tests/support/documents';
-import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
+import { pressControl } from '../../tests/support/screens/controls';
+import { renderApp } from '../../tests/support/screens/renderApp';
 import { FAVORITES_PREFERENCE } from '../data/preferences';
 
 const ROSA = { driver: 'Rosa Muñoz', vehicle: 'La Bestia', pulls: [312.45] };
@@ -30,11 +31,6 @@ function renderResults(documents, search = '') {
 function listRowLabels() {
   const rows = screen.queryAllByRole('button', { name: /\d+ points?/ });
   return rows.map((row) => row.props.accessibilityLabel);
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -108,7 +104,7 @@ describe('rows', () => {
       ...buildFinalClass([ROSA], { season: { id: '2025', year: 2025, isCurrent: false } }),
     });
 
-    await pressControl('button', /^Rosa Muñoz/);
+    await pressControl(/^Rosa Muñoz/);
 
     expect(app.getPathnameWithParams()).toBe('/competitors/rosa-munoz?seasonId=2025');
   });
@@ -132,7 +128,7 @@ describe('class filter', () => {
   test('a chip shows only its class', async () => {
     await renderResults(buildTwoClasses());
 
-    await pressControl('tab', 'Super Farm');
+    await pressControl('Super Farm', 'tab');
 
     expect(listRowLabels()).toEqual([expect.stringMatching(/^Dale Kuehl/)]);
   });
@@ -140,7 +136,7 @@ describe('class filter', () => {
   test('"All" clears the class that the link named', async () => {
     await renderResults(buildTwoClasses(), '?classId=super-farm');
 
-    await pressControl('tab', 'All');
+    await pressControl('All', 'tab');
 
     expect(listRowLabels()).toHaveLength(2);
   });
@@ -192,7 +188,7 @@ describe('unfinished and rained-out classes', () => {
 describe('sharing', () => {
   async function getSharedMessage(buttonName) {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({});
-    await pressControl('button', buttonName);
+    await pressControl(buttonName);
     return share.mock.lastCall[0].message;
   }
 

@@ -10,6 +10,7 @@ import {
   buildScoredClass,
   buildSeason,
 } from '../../tests/support/documents';
+import { pressControl } from '../../tests/support/screens/controls';
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
 import { getGoogleVenueMap } from '../services/GoogleVenueMap';
 
@@ -38,11 +39,6 @@ function renderEvent(documents, options) {
     now: FIXED_NOW,
     ...options,
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -94,7 +90,7 @@ describe('details', () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({});
     await renderEvent();
 
-    await pressButton('Share event');
+    await pressControl('Share event');
 
     expect(share).toHaveBeenCalledWith({
       message: expect.stringMatching(/^Cedar County Fair Pull\nSaturday, July 18, 2026\n/),
@@ -114,7 +110,7 @@ describe('links', () => {
   test('a live event leads to Live', async () => {
     const app = await renderEvent(buildScoredClass({ status: 'pulling', entries: [300] }));
 
-    await pressButton('Follow live');
+    await pressControl('Follow live');
 
     expect(app.getPathnameWithParams()).toBe('/?eventId=event');
   });
@@ -122,7 +118,7 @@ describe('links', () => {
   test('a final event leads to Event results', async () => {
     const app = await renderEvent(buildScoredClass({ status: 'final', entries: [300] }));
 
-    await pressButton('See results');
+    await pressControl('See results');
 
     expect(app.getPathname()).toBe('/events/event/results');
   });
@@ -159,7 +155,7 @@ describe('classes', () => {
   test('a class opens its entry list in hook order', async () => {
     await renderEvent(buildScoredClass({ status: 'pending', entries: ENTRIES }));
 
-    await pressButton(/^Pro Stock/);
+    await pressControl(/^Pro Stock/);
 
     const rows = screen.getAllByRole('button', { name: /^Hook/ });
     expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
@@ -171,9 +167,9 @@ describe('classes', () => {
 
   test('an entry opens its driver’s profile in the event’s season', async () => {
     const app = await renderEvent(buildScoredClass({ status: 'pending', entries: ENTRIES }));
-    await pressButton(/^Pro Stock/);
+    await pressControl(/^Pro Stock/);
 
-    await pressButton(/Rosa Muñoz/);
+    await pressControl(/Rosa Muñoz/);
 
     expect(app.getPathnameWithParams()).toBe('/competitors/rosa-munoz?seasonId=season');
   });
@@ -185,7 +181,7 @@ describe('Directions', () => {
     await renderEvent();
     expect(screen.getByText('Pin at 41.7697, -91.1279')).toBeOnTheScreen();
 
-    await pressButton('Directions');
+    await pressControl('Directions');
 
     expect(openURL).toHaveBeenLastCalledWith(
       Platform.select({
@@ -199,7 +195,7 @@ describe('Directions', () => {
     jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No activity found'));
     await renderEvent();
 
-    await pressButton('Directions');
+    await pressControl('Directions');
 
     expect(screen.getByText('Couldn’t open a maps app on this phone.')).toBeOnTheScreen();
   });
@@ -281,7 +277,7 @@ describe('the Google map', () => {
     await renderMap();
     await advanceTime(TILE_TIMEOUT_MS);
 
-    await pressButton('Reload map');
+    await pressControl('Reload map');
 
     expect(queryMap()).not.toBeNull();
   });

@@ -5,12 +5,12 @@ import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
 
 import { TEST_LOGINS } from '../../dev/testLogins';
 import { buildEvent } from '../../tests/support/documents';
+import { pressLastControl } from '../../tests/support/screens/controls';
 import { advanceTime } from '../../tests/support/screens/renderApp';
 import {
   CONSOLE_PATH,
   listUploadedHooks,
   listUploads,
-  pressControl,
   renderScoring,
   saveDistance,
 } from '../../tests/support/screens/scoring';
@@ -34,7 +34,7 @@ describe('the event picker', () => {
     const documents = buildEvent({ id: 'opener', name: 'Opener', status: 'final' });
     const app = await renderScoring({ path: PICKER_PATH, documents });
 
-    await pressControl(/^Opener,/);
+    await pressLastControl(/^Opener,/);
 
     expect(app.getPathname()).toBe('/staff/scoring/opener');
   });
@@ -61,8 +61,8 @@ describe('the event', () => {
     uploadOperation.mockRejectedValue({ code: 'unavailable' });
     await renderScoring({ path: EVENT_PATH, status: 'pending' });
 
-    await pressControl('Start event');
-    await pressControl('Start event');
+    await pressLastControl('Start event');
+    await pressLastControl('Start event');
 
     expect(screen.getByText('LIVE')).toBeOnTheScreen();
     expect(listUploads()[0].type).toBe('startEvent');
@@ -78,9 +78,9 @@ describe('the event', () => {
   test('End event names the classes that it cancels', async () => {
     await renderScoring({ path: EVENT_PATH });
 
-    await pressControl('End event');
+    await pressLastControl('End event');
     expect(screen.getByText(/no placement points: Pro Stock\./)).toBeOnTheScreen();
-    await pressControl('End event');
+    await pressLastControl('End event');
 
     expect(endEvent).toHaveBeenCalledWith({}, { eventId: 'event' });
   });
@@ -91,9 +91,9 @@ describe('the event', () => {
   ])('"%s" on a %s class calls the server', async (title, status, callable) => {
     await renderScoring({ path: EVENT_PATH, status });
 
-    await pressControl('Actions for Pro Stock');
-    await pressControl(new RegExp(`^${title}`));
-    await pressControl(title);
+    await pressLastControl('Actions for Pro Stock');
+    await pressLastControl(new RegExp(`^${title}`));
+    await pressLastControl(title);
 
     expect(callable).toHaveBeenCalledWith({}, CLASS_REQUEST);
   });
@@ -113,7 +113,7 @@ describe('finalizing', () => {
   test('the preview shows positions and points', async () => {
     await renderScoring({ entries: [290, 300] });
 
-    await pressControl('Finalize class');
+    await pressLastControl('Finalize class');
 
     expect(
       screen.getByLabelText('Driver 2, Vehicle 2, 1st place, 300.00 ft, 22 points'),
@@ -129,7 +129,7 @@ describe('finalizing', () => {
   test('a finalized class leads back to its event', async () => {
     const app = await renderScoring({ path: FINALIZE_PATH, entries: [300] });
 
-    await pressControl('Finalize and post results');
+    await pressLastControl('Finalize and post results');
 
     expect(finalizeClass).toHaveBeenCalledWith({}, CLASS_REQUEST);
     expect(app.getPathname()).toBe(EVENT_PATH);
@@ -139,7 +139,7 @@ describe('finalizing', () => {
     finalizeClass.mockRejectedValue({ details: { reason: 'classCancelled' } });
     await renderScoring({ path: FINALIZE_PATH, entries: [300] });
 
-    await pressControl('Finalize and post results');
+    await pressLastControl('Finalize and post results');
 
     expect(screen.getByText('This class was rained out. Reopen it first.')).toBeOnTheScreen();
   });
@@ -149,7 +149,7 @@ describe('finalizing', () => {
     await renderScoring({ entries: [[]] });
     await saveDistance('300');
 
-    await pressControl('Finalize class');
+    await pressLastControl('Finalize class');
 
     expect(screen.getByText('Waiting for 1 change to upload.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Finalize and post results')).toBeDisabled();
@@ -177,7 +177,7 @@ describe('upload problems', () => {
     uploadOperation.mockResolvedValueOnce({ status: 'conflict', serverHook });
     await renderScoring();
     await saveDistance('301.10');
-    await pressControl(/Not saved – choose/);
+    await pressLastControl(/Not saved – choose/);
   }
 
   test('a rejected row names the cause', async () => {
@@ -191,8 +191,8 @@ describe('upload problems', () => {
   test('Retry sends the hook again', async () => {
     await saveRejectedHook('notScorekeeper');
 
-    await pressControl(/Not saved – retry/);
-    await pressControl('Retry');
+    await pressLastControl(/Not saved – retry/);
+    await pressLastControl('Retry');
 
     expect(screen.getByText('Everything is uploaded.')).toBeOnTheScreen();
   });
@@ -200,8 +200,8 @@ describe('upload problems', () => {
   test('a retry takes over when ownership is the cause', async () => {
     await saveRejectedHook('notOwner');
 
-    await pressControl('1 not saved');
-    await pressControl('Take over and retry');
+    await pressLastControl('1 not saved');
+    await pressLastControl('Take over and retry');
 
     expect(listUploadedHooks()[1]).toMatchObject({ shouldTakeOver: true });
   });
@@ -211,10 +211,10 @@ describe('upload problems', () => {
     app.unmount();
     await renderScoring({ path: PICKER_PATH, documents: { 'events/event': null } });
 
-    await pressControl('Review');
+    await pressLastControl('Review');
     expect(screen.getByText('301.10 ft · Deleted event')).toBeOnTheScreen();
-    await pressControl('Discard');
-    await pressControl('Discard for good');
+    await pressLastControl('Discard');
+    await pressLastControl('Discard for good');
 
     expect(screen.getByText('Everything is uploaded.')).toBeOnTheScreen();
   });
@@ -222,7 +222,7 @@ describe('upload problems', () => {
   test('keeping this phone’s value sends it on top of the colleague’s', async () => {
     await saveConflictingHook();
 
-    await pressControl(/^Keep 301.10 ft/);
+    await pressLastControl(/^Keep 301.10 ft/);
 
     expect(listUploadedHooks()[1]).toMatchObject({ distanceMilliFt: 301100, baseRevision: 1 });
   });
@@ -230,7 +230,7 @@ describe('upload problems', () => {
   test('keeping the colleague’s value sends nothing more', async () => {
     await saveConflictingHook();
 
-    await pressControl(/^Keep 310.10 ft/);
+    await pressLastControl(/^Keep 310.10 ft/);
 
     expect(screen.getByText('Everything is uploaded.')).toBeOnTheScreen();
     expect(listUploads()).toHaveLength(1);

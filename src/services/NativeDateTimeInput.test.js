@@ -9,7 +9,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { buildEvent, buildSeason } from '../../tests/support/documents';
-import { pressControl, renderStaffRoute } from '../../tests/support/screens/staffForms';
+import { pressControl } from '../../tests/support/screens/controls';
+import { renderStaffRoute } from '../../tests/support/screens/staffForms';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 
 /** What a user does with each platform's picker, from the field named `buttonName`. */

@@ -16,12 +16,11 @@ import {
   buildSeason,
   buildVehicle,
 } from '../../tests/support/documents';
+import { fillInputs, pressControl } from '../../tests/support/screens/controls';
 import { advanceTime } from '../../tests/support/screens/renderApp';
 import {
   createRefusal,
-  fillInputs,
   getLastDraft,
-  pressControl,
   renderStaffRoute,
 } from '../../tests/support/screens/staffForms';
 import { storeQueue } from '../../tests/support/screens/storeQueue';

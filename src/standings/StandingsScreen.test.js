@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { FIXED_NOW, buildClass, buildSeason } from '../../tests/support/documents';
+import { getButton, pressControl } from '../../tests/support/screens/controls';
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
-import { pressControl } from '../../tests/support/screens/staffForms';
 import { brandt, buildScoredSeason, kuehl, voss } from '../../tests/support/seasonDocuments';
 
 const OPENER = { entries: [voss(310), kuehl(300), brandt(290)] };
@@ -31,21 +31,19 @@ function renderSeason(events, season) {
   return renderStandings(buildScoredSeason({ events, season }));
 }
 
-const getRow = (name) => screen.getByRole('button', { name });
-
 describe('the table', () => {
   test('a row reads rank, driver, points, gap, events and wins', async () => {
     await renderStandings(PRO_STOCK);
 
     expect(
-      getRow('2nd, Dale Kuehl, Green Streak, 19 points, 3 behind, 1 event, 0 wins'),
+      getButton('2nd, Dale Kuehl, Green Streak, 19 points, 3 behind, 1 event, 0 wins'),
     ).toBeOnTheScreen();
   });
 
   test('a row reads its movement since the previous event', async () => {
     await renderSeason([OPENER, { entries: [brandt(300)] }]);
 
-    expect(getRow(/^1st, Wade Brandt.*up 2$/)).toBeOnTheScreen();
+    expect(getButton(/^1st, Wade Brandt.*up 2$/)).toBeOnTheScreen();
   });
 
   test('rows that no tie-break separates share a rank', async () => {
@@ -83,7 +81,7 @@ describe('the table', () => {
     await pressControl('Follow Dale Kuehl');
     await pressControl('Back');
 
-    expect(getRow(/Dale Kuehl.*following$/)).toBeOnTheScreen();
+    expect(getButton(/Dale Kuehl.*following$/)).toBeOnTheScreen();
   });
 
   test('a new standings document updates the open table', async () => {
@@ -91,7 +89,7 @@ describe('the table', () => {
 
     await app.writeDocuments(buildScoredSeason({ events: [OPENER, { entries: [kuehl(300)] }] }));
 
-    expect(getRow(/^1st, Dale Kuehl.*41 points/)).toBeOnTheScreen();
+    expect(getButton(/^1st, Dale Kuehl.*41 points/)).toBeOnTheScreen();
   });
 });
 
@@ -102,7 +100,7 @@ describe('a season by vehicle', () => {
   test('a row leads with the vehicle and names its drivers', async () => {
     await renderSeason(events, { pointsBasis: 'vehicle' });
 
-    expect(getRow(/^1st, Red Menace, Tess Amundsen, Marcy Voss, 44 points/)).toBeOnTheScreen();
+    expect(getButton(/^1st, Red Menace, Tess Amundsen, Marcy Voss, 44 points/)).toBeOnTheScreen();
   });
 
   test('a row opens the profile of the owner', async () => {
@@ -171,7 +169,7 @@ describe('choosing a class and season', () => {
 
     await pressControl('Super Farm', 'tab');
 
-    expect(getRow(/June Okafor/)).toBeOnTheScreen();
+    expect(getButton(/June Okafor/)).toBeOnTheScreen();
   });
 
   test('the class sheet shows the standings of the chosen class', async () => {
@@ -181,7 +179,7 @@ describe('choosing a class and season', () => {
     await pressControl('Choose a class');
     await pressControl('Super Farm', 'radio');
 
-    expect(getRow(/June Okafor/)).toBeOnTheScreen();
+    expect(getButton(/June Okafor/)).toBeOnTheScreen();
   });
 
   test("a profile's class card selects its class", async () => {
@@ -208,7 +206,7 @@ describe('choosing a class and season', () => {
     await pressControl('Season 2026');
     await pressControl(/^2025/, 'radio');
 
-    expect(getRow(/^1st, Dale Kuehl/)).toBeOnTheScreen();
+    expect(getButton(/^1st, Dale Kuehl/)).toBeOnTheScreen();
   });
 
   test('another season opens on the class of the same name', async () => {
@@ -245,7 +243,7 @@ describe('states', () => {
 
     await pressControl('Try again');
 
-    expect(getRow(/Marcy Voss/)).toBeOnTheScreen();
+    expect(getButton(/Marcy Voss/)).toBeOnTheScreen();
   });
 
   test('an offline start shows the saved table', async () => {
@@ -256,6 +254,6 @@ describe('states', () => {
     await renderStandings({}, { isOnline: false });
 
     expect(screen.getByText('Showing saved data')).toBeOnTheScreen();
-    expect(getRow(/Marcy Voss/)).toBeOnTheScreen();
+    expect(getButton(/Marcy Voss/)).toBeOnTheScreen();
   });
 });

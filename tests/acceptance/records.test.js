@@ -8,13 +8,13 @@ import {
   resetDatabase,
   waitUntil,
 } from '../support/emulator/index.js';
+import { fillInputs } from '../support/screens/controls.js';
 import {
   createClass,
   createCompetitor,
   createEvent,
   createSeason,
   fillEventForm,
-  fillInputs,
   getButton,
   getInput,
   saveForm,

@@ -1,6 +1,7 @@
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
-import { fillEventForm, fillInputs, getButton } from '../../../tests/acceptance/steps/records.js';
+import { fillEventForm, getButton } from '../../../tests/acceptance/steps/records.js';
 import { setOffline } from '../../../tests/support/browser/index.js';
+import { fillInputs } from '../../../tests/support/screens/controls.js';
 
 const SCHEDULED_EVENT_PATH = '/staff/events/2026-badger-bluff-shootout';
 

@@ -1,8 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { FIXED_NOW } from '../../../tests/support/documents';
+import { getButton, pressControl } from '../../../tests/support/screens/controls';
 import { renderApp } from '../../../tests/support/screens/renderApp';
-import { pressControl } from '../../../tests/support/screens/staffForms';
 import { buildScoredSeason, kuehl, voss } from '../../../tests/support/seasonDocuments';
 
 const WIN = { entries: [voss(312.45), kuehl(300)] };
@@ -16,8 +16,6 @@ function renderProfile(documents, { competitorId = 'marcy-voss', ...options } = 
 function renderSeason(events, season) {
   return renderProfile(buildScoredSeason({ events, season }));
 }
-
-const getRow = (name) => screen.getByRole('button', { name });
 
 function expectLabels(...labels) {
   labels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
@@ -107,7 +105,7 @@ describe('the event history', () => {
   ])('it lists %s', async (_, event, expectedName) => {
     await renderSeason([event]);
 
-    expect(getRow(expectedName)).toBeOnTheScreen();
+    expect(getButton(expectedName)).toBeOnTheScreen();
   });
 });
 
@@ -126,14 +124,14 @@ describe('a class that is pulling', () => {
 
     await app.writeDocuments(buildSeasonWith('pulling', kuehl(310)));
 
-    expect(getRow(/^Event 2.*2nd place.*19 points, Provisional$/)).toBeOnTheScreen();
+    expect(getButton(/^Event 2.*2nd place.*19 points, Provisional$/)).toBeOnTheScreen();
   });
 
   test('the lesser of a driver\'s two pulls is marked "Not counted"', async () => {
     await renderProfile(buildSeasonWith('pulling', { ...voss(290), vehicle: 'Plan B' }));
 
-    expect(getRow(/^Event 2.*Red Menace.*22 points, Provisional$/)).toBeOnTheScreen();
-    expect(getRow(/^Event 2.*Plan B.*19 points, Not counted$/)).toBeOnTheScreen();
+    expect(getButton(/^Event 2.*Red Menace.*22 points, Provisional$/)).toBeOnTheScreen();
+    expect(getButton(/^Event 2.*Plan B.*19 points, Not counted$/)).toBeOnTheScreen();
   });
 
   test('finalizing it counts the row', async () => {
@@ -141,7 +139,7 @@ describe('a class that is pulling', () => {
 
     await app.writeDocuments(buildSeasonWith('final', kuehl(310)));
 
-    expect(getRow(/^Event 2.*19 points$/)).toBeOnTheScreen();
+    expect(getButton(/^Event 2.*19 points$/)).toBeOnTheScreen();
   });
 });
 
@@ -155,13 +153,13 @@ describe('season options', () => {
   test('a result beyond the best N is marked "Dropped"', async () => {
     await renderSeason([WIN, PULL_OFF], { countedEventLimit: 1 });
 
-    expect(getRow(/^Event 2.*19 points, Dropped$/)).toBeOnTheScreen();
+    expect(getButton(/^Event 2.*19 points, Dropped$/)).toBeOnTheScreen();
   });
 
   test('distances have three decimals where the season says so', async () => {
     await renderSeason([WIN], { distanceDecimalCount: 3 });
 
-    expect(getRow(/^Event 1.*312.450 ft/)).toBeOnTheScreen();
+    expect(getButton(/^Event 1.*312.450 ft/)).toBeOnTheScreen();
   });
 
   test('rain-out points have their own line', async () => {
@@ -175,7 +173,9 @@ describe('season options', () => {
   test("by vehicle, the owner's history has the results of other drivers", async () => {
     await renderProfile(byVehicle);
 
-    expect(getRow(/Red Menace, driven by Tess Amundsen.*300.00 ft, 22 points$/)).toBeOnTheScreen();
+    expect(
+      getButton(/Red Menace, driven by Tess Amundsen.*300.00 ft, 22 points$/),
+    ).toBeOnTheScreen();
   });
 
   test("by vehicle, another driver's profile leads to the owner", async () => {

@@ -6,8 +6,8 @@ import {
   buildCompetitor,
   buildSeason,
 } from '../../../tests/support/documents';
+import { getButton, pressControl } from '../../../tests/support/screens/controls';
 import { advanceTime, renderApp } from '../../../tests/support/screens/renderApp';
-import { pressControl } from '../../../tests/support/screens/staffForms';
 import { buildScoredSeason, kuehl, voss } from '../../../tests/support/seasonDocuments';
 
 const WIN = { entries: [voss(312.45), kuehl(300)] };
@@ -26,8 +26,6 @@ function renderProfile(documents, { competitorId = 'marcy-voss', ...options } = 
 function renderSeason(events, season) {
   return renderProfile(buildScoredSeason({ events, season }));
 }
-
-const getRow = (name) => screen.getByRole('button', { name });
 
 function expectLabels(...labels) {
   labels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
@@ -96,7 +94,7 @@ describe('reading', () => {
   test('a result that only the standings hold is listed, so the rows add up', async () => {
     await renderProfile({ ...TWO_EVENTS, 'results/event-2-pro-stock-1': null });
 
-    expect(getRow('Event 2, Jun 2, Pro Stock, 2nd place, 19 points')).toBeOnTheScreen();
+    expect(getButton('Event 2, Jun 2, Pro Stock, 2nd place, 19 points')).toBeOnTheScreen();
   });
 
   test('an entry is found in a season of more than 30 classes', async () => {
@@ -107,7 +105,7 @@ describe('reading', () => {
     });
     await renderProfile(Object.assign(documents, ...classes));
 
-    expect(getRow(/Entered$/)).toBeOnTheScreen();
+    expect(getButton(/Entered$/)).toBeOnTheScreen();
   });
 
   test('the season picker shows the history of another season', async () => {
@@ -116,7 +114,7 @@ describe('reading', () => {
     await pressControl('Season 2026');
     await pressControl(/^2025/, 'radio');
 
-    expect(getRow(/^Finals/)).toBeOnTheScreen();
+    expect(getButton(/^Finals/)).toBeOnTheScreen();
     expect(screen.queryByText('Event 2')).toBeNull();
   });
 });
@@ -125,7 +123,7 @@ describe('states', () => {
   test('an inactive competitor keeps their history', async () => {
     await renderProfile({ ...TWO_EVENTS, ...buildCompetitor({ id: 'marcy-voss', active: false }) });
 
-    expect(getRow(/^Event 1/)).toBeOnTheScreen();
+    expect(getButton(/^Event 1/)).toBeOnTheScreen();
   });
 
   test('a season without results offers the previous one', async () => {
@@ -133,7 +131,7 @@ describe('states', () => {
 
     await pressControl('See 2025');
 
-    expect(getRow(/^Finals/)).toBeOnTheScreen();
+    expect(getButton(/^Finals/)).toBeOnTheScreen();
   });
 
   test('a competitor has no results before any season exists', async () => {
@@ -170,7 +168,7 @@ describe('states', () => {
 
     await pressControl('Try again');
 
-    expect(getRow(/^Event 1/)).toBeOnTheScreen();
+    expect(getButton(/^Event 1/)).toBeOnTheScreen();
   });
 
   test('an offline start shows the saved history', async () => {
@@ -181,6 +179,6 @@ describe('states', () => {
     await renderProfile({}, { isOnline: false });
 
     expect(screen.getByText('Showing saved data')).toBeOnTheScreen();
-    expect(getRow(/^Event 1/)).toBeOnTheScreen();
+    expect(getButton(/^Event 1/)).toBeOnTheScreen();
   });
 });

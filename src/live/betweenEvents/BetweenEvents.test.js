@@ -1,6 +1,7 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { buildEvent, buildScoredClass, buildSeason } from '../../../tests/support/documents';
+import { pressControl } from '../../../tests/support/screens/controls';
 import { advanceTime, renderApp } from '../../../tests/support/screens/renderApp';
 
 // The default event starts on July 18, 2026, at 7:00 PM CDT.
@@ -19,11 +20,6 @@ function buildFinalEvent(event, driver = 'June Okafor') {
 
 function renderLive(documents, now = START_MS - 50 * HOUR_MS) {
   return renderApp('/', { documents, now });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 const getCountdownLabel = () => screen.getByRole('timer').props['aria-label'];
@@ -67,7 +63,7 @@ describe('the next event', () => {
   test('"View event" opens it', async () => {
     const app = await renderLive(NEXT_EVENT);
 
-    await pressButton('View event');
+    await pressControl('View event');
 
     expect(app.getPathname()).toBe('/events/event');
   });
@@ -106,7 +102,7 @@ describe('the latest winners', () => {
   test('"Results" opens the results of their event', async () => {
     const app = await renderLive(buildFinalEvent());
 
-    await pressButton('Results of Green Flag Opener');
+    await pressControl('Results of Green Flag Opener');
 
     expect(app.getPathname()).toBe('/events/opener/results');
   });
@@ -122,7 +118,7 @@ describe('without a next event', () => {
   test('"See final standings" opens the standings', async () => {
     const app = await renderLive(buildFinalEvent());
 
-    await pressButton('See final standings');
+    await pressControl('See final standings');
 
     expect(app.getPathname()).toBe('/standings');
   });

@@ -6,13 +6,13 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
 
 import { buildEntry, buildHook } from '../../../tests/support/documents';
+import { pressLastControl } from '../../../tests/support/screens/controls';
 import { advanceTime } from '../../../tests/support/screens/renderApp';
 import {
   expectActiveDriver,
   expectTypedDistance,
   listUploadedHooks,
   listUploads,
-  pressControl,
   renderScoring,
   saveDistance,
   typeDistance,
@@ -69,11 +69,11 @@ describe('saving a hook', () => {
 
   test('a double tap saves once and leaves the next entry unscored', async () => {
     await renderScoring();
-    await pressControl('Full pull', 'switch');
+    await pressLastControl('Full pull', 'switch');
 
     fireEvent.press(screen.getByLabelText('Save hook'));
-    await pressControl('Save hook');
-    await pressControl('Save hook');
+    await pressLastControl('Save hook');
+    await pressLastControl('Save hook');
 
     expect(listUploadedHooks()).toMatchObject([{ hookId: FIRST_HOOK_ID }]);
   });
@@ -81,7 +81,7 @@ describe('saving a hook', () => {
   test('Save without a distance says what is missing', async () => {
     await renderScoring();
 
-    await pressControl('Save hook');
+    await pressLastControl('Save hook');
 
     expect(screen.getByText(/^Type the distance/)).toBeOnTheScreen();
   });
@@ -91,7 +91,7 @@ describe('saving a hook', () => {
     typeDistance('312.45');
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
 
-    await pressControl('Save hook');
+    await pressLastControl('Save hook');
 
     expect(screen.getByText(/^This phone couldn’t store that/)).toBeOnTheScreen();
     expectTypedDistance('312.45');
@@ -118,7 +118,7 @@ describe('saving a hook', () => {
     await renderScoring();
     await saveDistance('312.45');
 
-    await pressControl('Undo 312.45');
+    await pressLastControl('Undo 312.45');
 
     expectActiveDriver('Driver 1');
     expect(listUploadedHooks()[1]).toMatchObject({ baseRevision: 1, voided: true });
@@ -128,7 +128,7 @@ describe('saving a hook', () => {
     await renderScoring({ entries: [[]] });
     await saveDistance('312.45');
 
-    await pressControl('Undo 312.45');
+    await pressLastControl('Undo 312.45');
 
     expectActiveDriver('Driver 1');
   });
@@ -174,7 +174,7 @@ describe('typing', () => {
 
   test('a full pull keeps its measured distance', async () => {
     await renderScoring();
-    await pressControl('Full pull', 'switch');
+    await pressLastControl('Full pull', 'switch');
 
     await saveDistance('321');
 
@@ -184,20 +184,20 @@ describe('typing', () => {
   test('a common DQ reason takes one tap', async () => {
     await renderScoring();
 
-    await pressControl('Disqualified', 'switch');
-    await pressControl('Out of bounds');
-    await pressControl('Save hook');
+    await pressLastControl('Disqualified', 'switch');
+    await pressLastControl('Out of bounds');
+    await pressLastControl('Save hook');
 
     expect(listUploadedHooks()).toMatchObject([{ disqualified: true, dqReason: 'Out of bounds' }]);
   });
 
   test('a typed DQ reason survives closing its sheet', async () => {
     await renderScoring();
-    await pressControl('Disqualified', 'switch');
+    await pressLastControl('Disqualified', 'switch');
 
     fireEvent.changeText(screen.getByLabelText('Another reason'), ' No helmet ');
-    await pressControl('Close');
-    await pressControl('Save hook');
+    await pressLastControl('Close');
+    await pressLastControl('Save hook');
 
     expect(listUploadedHooks()).toMatchObject([{ dqReason: 'No helmet' }]);
   });
@@ -206,7 +206,7 @@ describe('typing', () => {
     await renderScoring({ entries: [312.4, []] });
 
     await saveDistance('31.24');
-    await pressControl('Save 31.24 ft');
+    await pressLastControl('Save 31.24 ft');
 
     expect(listUploadedHooks()).toMatchObject([{ distanceMilliFt: 31240 }]);
   });
@@ -215,18 +215,18 @@ describe('typing', () => {
     await renderScoring({ entries: [312.4, []] });
 
     await saveDistance('31.24');
-    await pressControl('Fix it');
+    await pressLastControl('Fix it');
 
     expectTypedDistance('31.24');
   });
 
   test('Back with typed digits asks first', async () => {
     await renderScoring({ path: '/staff/scoring/event' });
-    await pressControl('Score Pro Stock');
+    await pressLastControl('Score Pro Stock');
     typeDistance('31');
 
-    await pressControl('Back');
-    await pressControl('Keep editing');
+    await pressLastControl('Back');
+    await pressLastControl('Keep editing');
 
     expectTypedDistance('31');
   });
@@ -270,7 +270,7 @@ describe('the held entry', () => {
     await app.writeDocuments(COLLEAGUE_HOOK);
 
     await saveDistance('.10');
-    await pressControl('Replace it');
+    await pressLastControl('Replace it');
 
     expect(listUploadedHooks()).toMatchObject([
       { hookId: FIRST_HOOK_ID, distanceMilliFt: 310100, baseRevision: 1, shouldTakeOver: true },

@@ -4,12 +4,12 @@ import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
 
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { buildHookRevision, buildStaffUser } from '../../../tests/support/documents';
+import { pressLastControl } from '../../../tests/support/screens/controls';
 import {
   expectActiveDriver,
   expectTypedDistance,
   listUploadedHooks,
   listUploads,
-  pressControl,
   renderScoring,
   saveDistance,
   typeDistance,
@@ -20,7 +20,7 @@ jest.mock('@src/data/uploadQueue/uploadOperation');
 const COLLEAGUE = TEST_LOGINS.secondScorekeeper;
 
 async function pressControls(...names) {
-  for (const name of names) await pressControl(name);
+  for (const name of names) await pressLastControl(name);
 }
 
 beforeEach(() => {
@@ -99,7 +99,7 @@ describe('the running order', () => {
     fireEvent.changeText(screen.getByLabelText('First name'), 'Rosa');
     fireEvent.changeText(screen.getByLabelText('Last name'), 'Muñoz');
     fireEvent.changeText(screen.getByLabelText('Tractor name'), 'La Bestia');
-    await pressControl('Add entry');
+    await pressLastControl('Add entry');
 
     expectActiveDriver('Rosa Muñoz');
   });
@@ -116,7 +116,7 @@ describe('the running order', () => {
     await renderScoring({ entries: [300, 290, []] });
     await pressControls('Class actions', /^Restart class/, 'Restart class');
 
-    await pressControl('Undo restart');
+    await pressLastControl('Undo restart');
 
     expectActiveDriver('Driver 3');
   });
@@ -135,7 +135,7 @@ describe('pull-offs', () => {
   test('a measured tie gets a pull-off on request', async () => {
     await renderScoring({ entries: [300, 240, 240] });
 
-    await pressControl(/^Run a pull-off for 2nd/);
+    await pressLastControl(/^Run a pull-off for 2nd/);
     await saveDistance('250');
 
     expect(listUploadedHooks()).toMatchObject([{ hookId: 'event-pro-stock-2_2' }]);
@@ -159,7 +159,7 @@ describe('corrections', () => {
 
     await pressControls(/^Driver 1,/, 'Edit hook');
     typeDistance('321.45');
-    await pressControl('Save change');
+    await pressLastControl('Save change');
 
     expect(listUploadedHooks()).toMatchObject([{ baseRevision: 1, distanceMilliFt: 321450 }]);
   });
@@ -216,7 +216,7 @@ describe('corrections', () => {
       },
     });
 
-    await pressControl(/^Driver 1,/);
+    await pressLastControl(/^Driver 1,/);
 
     expect(screen.getAllByLabelText(/, By /).map(({ props }) => props['aria-label'])).toEqual([
       '321.45 ft, By second-scorekeeper@drawbar.test · 8:30 PM CDT',

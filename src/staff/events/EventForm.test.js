@@ -9,11 +9,10 @@ import {
   buildEventClass,
   buildScoredClass,
 } from '../../../tests/support/documents';
+import { fillInputs, pressControl } from '../../../tests/support/screens/controls';
 import {
   createRefusal,
-  fillInputs,
   getLastDraft,
-  pressControl,
   renderStaffRoute,
 } from '../../../tests/support/screens/staffForms';
 

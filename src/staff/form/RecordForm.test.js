@@ -6,12 +6,11 @@ import { saveSponsor } from '@src/data/writes/records';
 
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { buildSponsor, buildStaffUser } from '../../../tests/support/documents';
+import { fillInputs, pressControl } from '../../../tests/support/screens/controls';
 import { advanceTime } from '../../../tests/support/screens/renderApp';
 import {
   createRefusal,
-  fillInputs,
   getLastDraft,
-  pressControl,
   renderStaffRoute,
 } from '../../../tests/support/screens/staffForms';
 

@@ -4,7 +4,8 @@ import { setRole } from '@src/data/callables';
 
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { buildStaffUser } from '../../../tests/support/documents';
-import { advanceTime, renderApp } from '../../../tests/support/screens/renderApp';
+import { pressControl } from '../../../tests/support/screens/controls';
+import { renderApp } from '../../../tests/support/screens/renderApp';
 
 jest.mock('@src/data/callables');
 
@@ -17,11 +18,6 @@ async function renderTeam() {
     documents: buildStaffUser(staff),
   });
   return app.services.authClient;
-}
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
 }
 
 async function addColleague(email) {

@@ -4,7 +4,8 @@ import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
 
 import { TEST_LOGINS } from '../../../dev/testLogins';
 import { FIXED_NOW, buildScoredClass } from '../documents';
-import { advanceTime, renderApp } from './renderApp';
+import { pressLastControl } from './controls';
+import { renderApp } from './renderApp';
 
 export const CONSOLE_PATH = '/staff/scoring/event/pro-stock';
 
@@ -29,12 +30,6 @@ export function renderScoring({
   });
 }
 
-export async function pressControl(name, role = 'button') {
-  // A sheet or dialog comes after the screen under it, and may repeat one of its labels.
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await advanceTime();
-}
-
 export function typeDistance(text) {
   for (const key of text)
     fireEvent.press(screen.getByLabelText(key === '.' ? 'Decimal point' : key));
@@ -42,7 +37,7 @@ export function typeDistance(text) {
 
 export async function saveDistance(text) {
   typeDistance(text);
-  await pressControl('Save hook');
+  await pressLastControl('Save hook');
 }
 
 export function expectActiveDriver(driverName) {

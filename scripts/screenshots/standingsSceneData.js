@@ -1,12 +1,6 @@
-import {
-  addDerivedDocuments,
-  buildClass,
-  buildClassEntries,
-  buildEvent,
-  buildEventClass,
-  buildSeason,
-} from '../../tests/support/documents.js';
+import { buildClass } from '../../tests/support/documents.js';
 
+import { buildScoredSeason } from '../../tests/support/seasonDocuments.js';
 import { SEED_DOCUMENTS } from './seedDocuments.js';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Vanderberg';
@@ -52,24 +46,17 @@ const RAINED_OUT_EVENT_INDEX = 2;
 
 /** A short season with long names and every kind of result, scored with the `season` options. */
 export function buildVariedSeason(season) {
-  const events = ENTRIES_BY_EVENT.map((entries, index) => {
-    const eventId = `event-${index + 1}`;
-    const status = index === RAINED_OUT_EVENT_INDEX ? 'cancelled' : 'final';
-    const date = `2026-06-1${index}`;
-    return {
-      ...buildEvent({ id: eventId, name: EVENT_NAMES[index], date, status }),
-      ...buildEventClass({ eventId, status }),
-      ...buildClassEntries({ eventId, entries }),
-    };
-  });
-  return addDerivedDocuments({
-    ...buildSeason(season),
-    ...buildClass(),
-    ...Object.assign({}, ...events),
-    ...buildEvent({ id: 'next', name: 'Badger Bluff Shootout', date: '2026-07-25' }),
-    ...buildEventClass({ eventId: 'next' }),
-    ...buildClassEntries({ eventId: 'next', entries: [VOSS, LONG] }),
-  });
+  const events = ENTRIES_BY_EVENT.map((entries, index) => ({
+    entries,
+    status: index === RAINED_OUT_EVENT_INDEX ? 'cancelled' : 'final',
+    event: { name: EVENT_NAMES[index], date: `2026-06-1${index}` },
+  }));
+  const nextEvent = {
+    entries: [VOSS, LONG],
+    status: 'pending',
+    event: { id: 'next', name: 'Badger Bluff Shootout', date: '2026-07-25' },
+  };
+  return buildScoredSeason({ season, events: [...events, nextEvent] });
 }
 
 export const ALL_OPTIONS_DOCUMENTS = buildVariedSeason({

@@ -1,18 +1,13 @@
 import { navigate } from '../../../tests/support/browser/index.js';
-
-const STATES = ['loading', 'error', 'offline', 'saved'];
+import { buildStateScenes } from '../buildStateScenes.js';
 
 async function followDrivers(page) {
   await page.getByRole('button', { name: 'Follow Tess Amundsen' }).click();
   await page.getByRole('button', { name: 'Follow Wade Brandt' }).last().click();
 }
 
-function searchRoster(queryText) {
+function createSearchSteps(queryText) {
   return (page) => page.getByLabel('Search driver, hometown or vehicle').fill(queryText);
-}
-
-function buildStateScenes(name, path) {
-  return STATES.map((state) => ({ name: `${name}-${state}`, path, state }));
 }
 
 export const scenes = [
@@ -28,8 +23,8 @@ export const scenes = [
   { name: 'page-not-found', path: '/no/such/page' },
 
   { name: 'roster', path: '/competitors', steps: followDrivers },
-  { name: 'roster-search', path: '/competitors', steps: searchRoster('munoz') },
-  { name: 'roster-no-matches', path: '/competitors', steps: searchRoster('zucchini') },
+  { name: 'roster-search', path: '/competitors', steps: createSearchSteps('munoz') },
+  { name: 'roster-no-matches', path: '/competitors', steps: createSearchSteps('zucchini') },
   { name: 'roster-empty', path: '/competitors', documents: {} },
   ...buildStateScenes('roster', '/competitors'),
 

@@ -1,10 +1,11 @@
 import { buildCompetitor, buildSeason } from '../../../tests/support/documents.js';
+import { buildStateScenes } from '../buildStateScenes.js';
 import { ALL_OPTIONS_DOCUMENTS, buildVariedSeason } from '../standingsSceneData.js';
 
 const path = '/competitors/marcy-voss';
 
 /** Steps that expand the first row matching each of `names`, and leave the last one in view. */
-function expandRows(...names) {
+function createExpandSteps(...names) {
   return async (page) => {
     for (const name of names) await page.getByRole('button', { name }).first().click();
   };
@@ -12,11 +13,11 @@ function expandRows(...names) {
 
 export const scenes = [
   { name: 'profile', path },
-  { name: 'profile-breakdown', path, steps: expandRows(/^Legion Park Pull/) },
+  { name: 'profile-breakdown', path, steps: createExpandSteps(/^Legion Park Pull/) },
   {
     name: 'profile-provisional',
     path: '/competitors/dale-kuehl',
-    steps: expandRows(/Provisional/),
+    steps: createExpandSteps(/Provisional/),
   },
   {
     name: 'profile-following',
@@ -26,21 +27,18 @@ export const scenes = [
   { name: 'profile-inactive', path: '/competitors/russ-eberhardt?seasonId=2025' },
   { name: 'profile-no-results-this-season', path: '/competitors/russ-eberhardt' },
   { name: 'profile-not-found', path: '/competitors/unknown' },
-  { name: 'profile-loading', path, state: 'loading' },
-  { name: 'profile-error', path, state: 'error', deniedCollections: ['results'] },
-  { name: 'profile-offline', path, state: 'offline' },
-  { name: 'profile-saved', path, state: 'saved' },
+  ...buildStateScenes('profile', path, { deniedCollections: ['results'] }),
   {
     name: 'profile-not-counted',
     path,
     documents: buildVariedSeason(),
-    steps: expandRows(/Not counted/),
+    steps: createExpandSteps(/Not counted/),
   },
   {
     name: 'profile-by-vehicle',
     path,
     documents: ALL_OPTIONS_DOCUMENTS,
-    steps: expandRows(/Dropped/, /Rained out/),
+    steps: createExpandSteps(/Dropped/, /Rained out/),
   },
   {
     name: 'profile-guest-driver',
@@ -51,7 +49,7 @@ export const scenes = [
     name: 'profile-long-names',
     path: '/competitors/maximiliana-featherstonehaugh-vanderberg',
     documents: ALL_OPTIONS_DOCUMENTS,
-    steps: expandRows(/^Green Flag Opener/),
+    steps: createExpandSteps(/^Green Flag Opener/),
   },
   {
     name: 'profile-no-results',

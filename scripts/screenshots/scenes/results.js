@@ -1,4 +1,5 @@
 import { buildScoredClass, buildSeason } from '../../../tests/support/documents.js';
+import { buildStateScenes } from '../buildStateScenes.js';
 
 const RESULTS_PATH = '/events/2026-legion-park-pull/results';
 
@@ -24,10 +25,7 @@ export const scenes = [
   { name: 'results', path: '/results' },
   { name: 'results-search', path: '/results', steps: createSearchSteps('county') },
   { name: 'results-no-matches', path: '/results', steps: createSearchSteps('Daytona') },
-  { name: 'results-loading', path: '/results', state: 'loading' },
-  { name: 'results-error', path: '/results', state: 'error' },
-  { name: 'results-offline', path: '/results', state: 'offline' },
-  { name: 'results-saved', path: '/results', state: 'saved' },
+  ...buildStateScenes('results', '/results'),
 
   { name: 'event-results-all', path: RESULTS_PATH },
   { name: 'event-results-class', path: `${RESULTS_PATH}?classId=2026-pro-stock` },
@@ -39,10 +37,7 @@ export const scenes = [
   { name: 'event-results-empty', path: '/events/2026-badger-bluff-shootout/results' },
   { name: 'event-results-cancelled', path: '/events/2026-river-bottom-rumble/results' },
   { name: 'event-results-not-found', path: '/events/deleted/results' },
-  { name: 'event-results-loading', path: RESULTS_PATH, state: 'loading' },
-  { name: 'event-results-error', path: RESULTS_PATH, state: 'error' },
-  { name: 'event-results-offline', path: RESULTS_PATH, state: 'offline' },
-  { name: 'event-results-saved', path: RESULTS_PATH, state: 'saved' },
+  ...buildStateScenes('event-results', RESULTS_PATH),
 
   {
     name: 'event-results-three-decimals',

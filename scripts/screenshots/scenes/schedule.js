@@ -4,6 +4,7 @@ import {
   buildEventClass,
   buildSeason,
 } from '../../../dev/seed/documents.js';
+import { buildStateScenes } from '../buildStateScenes.js';
 import { SEED_DOCUMENTS } from '../seedDocuments.js';
 
 const NEXT_EVENT_PATH = '/events/2026-badger-bluff-shootout';
@@ -46,10 +47,7 @@ export const scenes = [
       await page.getByRole('radio', { name: /^2025/ }).click({ trial: true });
     },
   },
-  { name: 'schedule-loading', path: '/schedule', state: 'loading' },
-  { name: 'schedule-error', path: '/schedule', state: 'error' },
-  { name: 'schedule-offline', path: '/schedule', state: 'offline' },
-  { name: 'schedule-saved', path: '/schedule', state: 'saved' },
+  ...buildStateScenes('schedule', '/schedule'),
 
   { name: 'event-scheduled', path: NEXT_EVENT_PATH },
   { name: 'event-live', path: LIVE_EVENT_PATH },
@@ -57,10 +55,7 @@ export const scenes = [
   { name: 'event-final', path: '/events/2026-driftless-diesel-night' },
   { name: 'event-cancelled', path: '/events/2026-river-bottom-rumble' },
   { name: 'event-not-found', path: '/events/deleted' },
-  { name: 'event-loading', path: NEXT_EVENT_PATH, state: 'loading' },
-  { name: 'event-error', path: NEXT_EVENT_PATH, state: 'error' },
-  { name: 'event-offline', path: NEXT_EVENT_PATH, state: 'offline' },
-  { name: 'event-saved', path: NEXT_EVENT_PATH, state: 'saved' },
+  ...buildStateScenes('event', NEXT_EVENT_PATH),
   {
     name: 'event-empty',
     path: '/events/event',

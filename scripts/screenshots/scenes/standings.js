@@ -1,4 +1,5 @@
 import { buildClass, buildScoredClass, buildSeason } from '../../../tests/support/documents.js';
+import { buildStateScenes } from '../buildStateScenes.js';
 import {
   ALL_OPTIONS_DOCUMENTS,
   MANY_CLASSES_DOCUMENTS,
@@ -22,10 +23,7 @@ export const scenes = [
     path,
     steps: (page) => page.getByRole('button', { name: 'Season 2026' }).click(),
   },
-  { name: 'standings-loading', path, state: 'loading' },
-  { name: 'standings-error', path, state: 'error', deniedCollections: ['standings'] },
-  { name: 'standings-offline', path, state: 'offline' },
-  { name: 'standings-saved', path, state: 'saved' },
+  ...buildStateScenes('standings', path, { deniedCollections: ['standings'] }),
   { name: 'standings-rules', path: '/points/2026' },
   { name: 'standings-rules-not-found', path: '/points/unknown' },
   { name: 'standings-rules-options', path: '/points/season', documents: ALL_OPTIONS_DOCUMENTS },

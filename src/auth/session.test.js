@@ -40,7 +40,7 @@ beforeEach(() => {
 });
 
 describe('sign-in', () => {
-  it('leads to Staff home', async () => {
+  test('leads to Staff home', async () => {
     const app = await renderSignedOut();
 
     await submitSignIn(scorekeeper);
@@ -48,7 +48,7 @@ describe('sign-in', () => {
     expect(app.getPathname()).toBe('/staff');
   });
 
-  it('leads to the deep link that was asked for', async () => {
+  test('leads to the deep link that was asked for', async () => {
     await renderSignedOut('/staff/team');
 
     await submitSignIn(scorekeeper);
@@ -56,7 +56,7 @@ describe('sign-in', () => {
     expect(screen.getByRole('heading', { name: 'Team' })).toBeOnTheScreen();
   });
 
-  it('accepts an e-mail address in capitals and with spaces', async () => {
+  test('accepts an e-mail address in capitals and with spaces', async () => {
     const { authClient } = await renderSignedOut();
 
     await submitSignIn({ email: ' ScoreKeeper@Drawbar.TEST ', password: ' a Password ' });
@@ -64,7 +64,7 @@ describe('sign-in', () => {
     expect(authClient.signIn).toHaveBeenCalledWith('scorekeeper@drawbar.test', ' a Password ');
   });
 
-  it('shows "Wrong e-mail or password" and keeps what was typed', async () => {
+  test('shows "Wrong e-mail or password" and keeps what was typed', async () => {
     await renderSignedOut();
 
     await submitSignIn({ email: scorekeeper.email, password: 'wrong' });
@@ -73,7 +73,7 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('scorekeeper@drawbar.test');
   });
 
-  it('shows "No connection" when the request fails', async () => {
+  test('shows "No connection" when the request fails', async () => {
     const { authClient } = await renderSignedOut();
     authClient.signIn.mockRejectedValue({ code: 'auth/network-request-failed' });
 
@@ -82,7 +82,7 @@ describe('sign-in', () => {
     expect(screen.getByText('No connection')).toBeOnTheScreen();
   });
 
-  it('names each empty field', async () => {
+  test('names each empty field', async () => {
     await renderSignedOut();
 
     await pressControl('Sign in');
@@ -91,7 +91,7 @@ describe('sign-in', () => {
     expect(screen.getByText('Enter your password')).toBeOnTheScreen();
   });
 
-  it('sends a reset link to the typed address', async () => {
+  test('sends a reset link to the typed address', async () => {
     const { authClient } = await renderSignedOut();
     fireEvent.changeText(screen.getByLabelText('E-mail'), 'Pat@Example.com ');
 
@@ -100,7 +100,7 @@ describe('sign-in', () => {
     expect(authClient.sendPasswordReset).toHaveBeenCalledWith('pat@example.com');
   });
 
-  it('asks for the address before sending a reset link', async () => {
+  test('asks for the address before sending a reset link', async () => {
     const { authClient } = await renderSignedOut();
 
     await pressControl('Forgot password?');
@@ -111,19 +111,19 @@ describe('sign-in', () => {
 });
 
 describe('guards', () => {
-  it('tell an account without a role to ask a scorekeeper', async () => {
+  test('tell an account without a role to ask a scorekeeper', async () => {
     await renderApp('/staff/team', { login: noRole });
 
     expect(screen.getByText('No staff access')).toBeOnTheScreen();
   });
 
-  it('keep staff out of the Team screen', async () => {
+  test('keep staff out of the Team screen', async () => {
     await renderApp('/staff/team', { login: staff });
 
     expect(screen.getByText('Scorekeepers only')).toBeOnTheScreen();
   });
 
-  it('close the staff screens at once when the role is removed, and count the kept work', async () => {
+  test('close the staff screens at once when the role is removed, and count the kept work', async () => {
     await storeQueue(scorekeeper, [HOOK_DRAFT]);
     const app = await renderApp('/staff/team', { login: scorekeeper });
 
@@ -133,7 +133,7 @@ describe('guards', () => {
     expect(screen.getByText(/^1 change not uploaded\./)).toBeOnTheScreen();
   });
 
-  it('do not call an unknown role a missing one', async () => {
+  test('do not call an unknown role a missing one', async () => {
     await renderApp('/staff/team', { login: scorekeeper, isOnline: false });
 
     expect(screen.getByText('No connection')).toBeOnTheScreen();
@@ -142,7 +142,7 @@ describe('guards', () => {
 });
 
 describe('session', () => {
-  it('keeps its role after a restart in which neither Auth nor Firestore answers', async () => {
+  test('keeps its role after a restart in which neither Auth nor Firestore answers', async () => {
     (await renderApp('/staff/team', { login: scorekeeper })).unmount();
     const authClient = { ...createMemoryAuthClient(), subscribe: () => () => {} };
 
@@ -151,7 +151,7 @@ describe('session', () => {
     expect(screen.getByRole('heading', { name: 'Team' })).toBeOnTheScreen();
   });
 
-  it("does not give one account's saved role to another", async () => {
+  test("does not give one account's saved role to another", async () => {
     (await renderApp('/staff/team', { login: scorekeeper })).unmount();
 
     await renderApp('/staff/team', { login: noRole, isOnline: false });
@@ -159,7 +159,7 @@ describe('session', () => {
     expect(screen.queryByRole('heading', { name: 'Team' })).toBeNull();
   });
 
-  it('refreshes the claim when the role changes', async () => {
+  test('refreshes the claim when the role changes', async () => {
     const app = await renderApp('/more', { login: staff });
 
     await app.writeDocuments(buildStaffUser({ ...staff, role: 'scorekeeper' }));
@@ -169,7 +169,7 @@ describe('session', () => {
 });
 
 describe('queued work', () => {
-  it('uploads from a viewer screen on reconnection', async () => {
+  test('uploads from a viewer screen on reconnection', async () => {
     await storeQueue(scorekeeper, [HOOK_DRAFT]);
     const app = await renderApp('/schedule', { login: scorekeeper, isOnline: false });
     uploadOperation.mockReset().mockResolvedValue({ status: 'uploaded' });
@@ -179,7 +179,7 @@ describe('queued work', () => {
     expect(uploadOperation).toHaveBeenCalledTimes(1);
   });
 
-  it('makes sign-out ask first', async () => {
+  test('makes sign-out ask first', async () => {
     await storeQueue(noRole, [HOOK_DRAFT]);
     const app = await renderApp('/staff/team', { login: noRole });
 
@@ -189,7 +189,7 @@ describe('queued work', () => {
     expect(app.services.authClient.signOut).not.toHaveBeenCalled();
   });
 
-  it('is kept through a sign-out, and uploads after the next sign-in', async () => {
+  test('is kept through a sign-out, and uploads after the next sign-in', async () => {
     await storeQueue(scorekeeper, [HOOK_DRAFT]);
     const { authClient } = await renderSignedOut('/staff/team');
     await submitSignIn(scorekeeper);

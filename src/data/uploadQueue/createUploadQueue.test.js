@@ -70,7 +70,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 describe('enqueue', () => {
-  it('resolves while the upload has no answer', async () => {
+  test('resolves while the upload has no answer', async () => {
     const { queue, storage } = await startQueue({ answers: { 1: new Promise(() => {}) } });
 
     await queue.enqueue([buildHookDraft('a')]);
@@ -78,7 +78,7 @@ describe('enqueue', () => {
     expect(JSON.parse(await storage.getItem(STORAGE_KEY)).operations).toHaveLength(1);
   });
 
-  it('rejects, and neither shows nor sends the drafts, if they cannot be stored', async () => {
+  test('rejects, and neither shows nor sends the drafts, if they cannot be stored', async () => {
     const { queue, storage, getSentIds } = await startQueue();
     storage.setItem = () => Promise.reject(new Error('database or disk is full'));
 
@@ -91,7 +91,7 @@ describe('enqueue', () => {
     expect(getSentIds()).toEqual([]);
   });
 
-  it('stores concurrent calls without losing one', async () => {
+  test('stores concurrent calls without losing one', async () => {
     const { queue, storage } = await startQueue({ answers: { 1: OFFLINE } });
 
     await Promise.all(['a', 'b', 'c'].map((entryId) => queue.enqueue([buildHookDraft(entryId)])));
@@ -99,7 +99,7 @@ describe('enqueue', () => {
     expect(JSON.parse(await storage.getItem(STORAGE_KEY)).operations).toHaveLength(3);
   });
 
-  it('bases an edit on the revision of its queued predecessor', async () => {
+  test('bases an edit on the revision of its queued predecessor', async () => {
     const { sentOperations } = await enqueueAndDrain([
       buildHookDraft('a', 1000, 4),
       buildHookDraft('a', 2000, 4),
@@ -108,7 +108,7 @@ describe('enqueue', () => {
     expect(sentOperations.map(({ baseRevision }) => baseRevision)).toEqual([4, 5]);
   });
 
-  it('keeps the given base revision once its predecessor is uploaded', async () => {
+  test('keeps the given base revision once its predecessor is uploaded', async () => {
     const { queue, sentOperations } = await enqueueAndDrain([buildHookDraft('a')]);
 
     await queue.enqueue([buildHookDraft('a', 2000, 7)]);
@@ -117,7 +117,7 @@ describe('enqueue', () => {
     expect(sentOperations[1].baseRevision).toBe(7);
   });
 
-  it('drops uploaded operations after a day, and never a queued one', async () => {
+  test('drops uploaded operations after a day, and never a queued one', async () => {
     const { queue } = await enqueueAndDrain([buildHookDraft('a'), buildHookDraft('b')], {
       answers: { 2: REJECTED },
     });
@@ -130,7 +130,7 @@ describe('enqueue', () => {
 });
 
 describe('stored queue', () => {
-  it('opens version 1 as the first release wrote it', async () => {
+  test('opens version 1 as the first release wrote it', async () => {
     const storage = createMemoryStorage();
     await storage.setItem(
       STORAGE_KEY,
@@ -149,7 +149,7 @@ describe('stored queue', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['truncated text', '{"version":1,"operations":[{"ty'],
     ['an unknown operation', '{"version":1,"operations":[{"type":"weighIn"}]}'],
     ['a later version', '{"version":2,"operations":[]}'],
@@ -165,7 +165,7 @@ describe('stored queue', () => {
     expect(await storage.getItem(STORAGE_KEY)).toBe(text);
   });
 
-  it('opens once a failed read succeeds', async () => {
+  test('opens once a failed read succeeds', async () => {
     const storage = createMemoryStorage();
     jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('database is locked'));
     const { queue } = await startQueue({ storage });
@@ -175,7 +175,7 @@ describe('stored queue', () => {
     expect(queue.getState().loadStatus).toBe('ready');
   });
 
-  it('is not sent by another account on the same phone', async () => {
+  test('is not sent by another account on the same phone', async () => {
     const { queue, storage } = await enqueueAndDrain([buildHookDraft('a')], {
       answers: { 1: OFFLINE },
     });
@@ -186,7 +186,7 @@ describe('stored queue', () => {
     expect(getSentIds()).toEqual([]);
   });
 
-  it('is sent by the new account of a colleague who was removed and added again', async () => {
+  test('is sent by the new account of a colleague who was removed and added again', async () => {
     const { queue, storage } = await enqueueAndDrain([buildHookDraft('a')], {
       answers: { 1: OFFLINE },
     });
@@ -201,7 +201,7 @@ describe('stored queue', () => {
     expect(sentOperations).toMatchObject([{ operationId: '1', uid: 'new-pat' }]);
   });
 
-  it('keeps draining when the verdicts cannot be stored', async () => {
+  test('keeps draining when the verdicts cannot be stored', async () => {
     const drafts = [buildHookDraft('a'), buildHookDraft('b')];
     const { queue, storage, answers, getSummary } = await enqueueAndDrain(drafts, {
       answers: { 1: OFFLINE },
@@ -216,7 +216,7 @@ describe('stored queue', () => {
 });
 
 describe('draining', () => {
-  it('sends no later hook while an earlier one cannot reach the server', async () => {
+  test('sends no later hook while an earlier one cannot reach the server', async () => {
     const { getSentIds } = await enqueueAndDrain([buildHookDraft('a'), buildHookDraft('b')], {
       answers: { 1: OFFLINE },
     });
@@ -224,7 +224,7 @@ describe('draining', () => {
     expect(getSentIds()).toEqual(['1']);
   });
 
-  it('retries after 1, 2, 4, 8 and then every 15 seconds', async () => {
+  test('retries after 1, 2, 4, 8 and then every 15 seconds', async () => {
     const { sentOperations } = await enqueueAndDrain([buildHookDraft('a')], {
       answers: { 1: OFFLINE },
     });
@@ -234,7 +234,7 @@ describe('draining', () => {
     expect(sentOperations).toHaveLength(7);
   });
 
-  it('does not retry after stop', async () => {
+  test('does not retry after stop', async () => {
     const { queue, sentOperations } = await enqueueAndDrain([buildHookDraft('a')], {
       answers: { 1: OFFLINE },
     });
@@ -245,7 +245,7 @@ describe('draining', () => {
     expect(sentOperations).toHaveLength(1);
   });
 
-  it.each([
+  test.each([
     ['refused', REJECTED],
     ['unanswered', OFFLINE],
   ])('sends hooks past a class start that is %s, and holds its reorder', async (_, answer) => {
@@ -262,7 +262,7 @@ describe('draining', () => {
     expect(getSentIds()).toEqual(['1', '3']);
   });
 
-  it('sends a hook past a refused reorder of its entry', async () => {
+  test('sends a hook past a refused reorder of its entry', async () => {
     const reorder = buildUpdateEntries({
       ...EVENT_CLASS,
       changes: [{ entryId: 'a', hookOrder: 9 }],
@@ -275,7 +275,7 @@ describe('draining', () => {
     expect(getSentIds()).toEqual(['1', '2']);
   });
 
-  it('holds only the later edits of a rejected hook', async () => {
+  test('holds only the later edits of a rejected hook', async () => {
     const drafts = [buildHookDraft('a'), buildHookDraft('a'), buildHookDraft('b')];
 
     const { getSentIds } = await enqueueAndDrain(drafts, { answers: { 1: REJECTED } });
@@ -283,7 +283,7 @@ describe('draining', () => {
     expect(getSentIds()).toEqual(['1', '3']);
   });
 
-  it('holds the hook of a rejected walk-up entry', async () => {
+  test('holds the hook of a rejected walk-up entry', async () => {
     const drafts = [buildAddEntry({ entry: buildEntry('a') }), buildHookDraft('a')];
 
     const { getSummary } = await enqueueAndDrain(drafts, { answers: { 1: REJECTED } });
@@ -296,7 +296,7 @@ describe('draining', () => {
 });
 
 describe('decisions', () => {
-  it('sends a retried operation with the takeover that was agreed to', async () => {
+  test('sends a retried operation with the takeover that was agreed to', async () => {
     const { queue, sentOperations } = await enqueueAndDrain([buildHookDraft('a')], {
       answers: { 1: REJECTED },
     });
@@ -307,7 +307,7 @@ describe('decisions', () => {
     expect(sentOperations.map(({ shouldTakeOver }) => shouldTakeOver)).toEqual([false, true]);
   });
 
-  it('discards a walk-up entry together with its hooks', async () => {
+  test('discards a walk-up entry together with its hooks', async () => {
     const drafts = [buildAddEntry({ entry: buildEntry('a') }), buildHookDraft('a')];
     const { queue } = await enqueueAndDrain(drafts, { answers: { 1: REJECTED } });
 
@@ -316,7 +316,7 @@ describe('decisions', () => {
     expect(queue.getState().operations).toEqual([]);
   });
 
-  it('sends the reorder behind a discarded class start', async () => {
+  test('sends the reorder behind a discarded class start', async () => {
     const reorder = buildUpdateEntries({
       ...EVENT_CLASS,
       changes: [{ entryId: 'a', hookOrder: 9 }],
@@ -331,7 +331,7 @@ describe('decisions', () => {
     expect(getSentIds()).toEqual(['1', '2']);
   });
 
-  it('does not discard a pending operation', async () => {
+  test('does not discard a pending operation', async () => {
     const { queue } = await enqueueAndDrain([buildHookDraft('a')], { answers: { 1: OFFLINE } });
 
     await queue.discard('1');
@@ -339,7 +339,7 @@ describe('decisions', () => {
     expect(queue.getState().operations).toHaveLength(1);
   });
 
-  it('shows the last queued values in a conflict', async () => {
+  test('shows the last queued values in a conflict', async () => {
     const drafts = [buildHookDraft('a', 301000), buildHookDraft('a', 301100)];
 
     const { getSummary } = await enqueueAndDrain(drafts, { answers: { 1: CONFLICT } });
@@ -349,7 +349,7 @@ describe('decisions', () => {
     ]);
   });
 
-  it("sends only the last edit, on the server's revision, when the local value is right", async () => {
+  test("sends only the last edit, on the server's revision, when the local value is right", async () => {
     const drafts = [buildHookDraft('a', 301000), buildHookDraft('a', 301100)];
     const { queue, sentOperations } = await enqueueAndDrain(drafts, { answers: { 1: CONFLICT } });
 
@@ -361,7 +361,7 @@ describe('decisions', () => {
     ]);
   });
 
-  it("removes all edits of the hook when the server's value is right", async () => {
+  test("removes all edits of the hook when the server's value is right", async () => {
     const drafts = [buildHookDraft('a', 301000), buildHookDraft('a', 301100)];
     const { queue } = await enqueueAndDrain(drafts, { answers: { 1: CONFLICT } });
 

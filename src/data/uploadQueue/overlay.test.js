@@ -49,7 +49,7 @@ function buildSnapshot(data, receivedAt = 90000) {
 }
 
 describe('overlayHooks', () => {
-  it('shows a queued hook as pending, with the revision that it will get', () => {
+  test('shows a queued hook as pending, with the revision that it will get', () => {
     const hooks = overlayHooks(buildSnapshot([]), buildOperations([buildHookDraft(312450)]));
 
     expect(hooks).toMatchObject([
@@ -57,7 +57,7 @@ describe('overlayHooks', () => {
     ]);
   });
 
-  it('keeps an uploaded hook that a slow listener has not delivered', () => {
+  test('keeps an uploaded hook that a slow listener has not delivered', () => {
     const hooks = overlayHooks(
       buildSnapshot([], 130000),
       buildOperations([buildHookDraft(312450)], UPLOADED),
@@ -66,13 +66,13 @@ describe('overlayHooks', () => {
     expect(hooks).toMatchObject([{ distanceMilliFt: 312450, upload: { status: 'saved' } }]);
   });
 
-  it('drops an uploaded hook that the server no longer has a minute later', () => {
+  test('drops an uploaded hook that the server no longer has a minute later', () => {
     const operations = buildOperations([buildHookDraft(312450)], UPLOADED);
 
     expect(overlayHooks(buildSnapshot([], 160000), operations)).toEqual([]);
   });
 
-  it("prefers a colleague's later revision to an uploaded hook", () => {
+  test("prefers a colleague's later revision to an uploaded hook", () => {
     const snapshot = buildSnapshot([{ id: 'a_1', distanceMilliFt: 321450, revision: 2 }]);
 
     const hooks = overlayHooks(snapshot, buildOperations([buildHookDraft(312450)], UPLOADED));
@@ -80,7 +80,7 @@ describe('overlayHooks', () => {
     expect(hooks).toMatchObject([{ distanceMilliFt: 321450, revision: 2 }]);
   });
 
-  it('shows the last edit with the problem of an earlier one', () => {
+  test('shows the last edit with the problem of an earlier one', () => {
     const operations = buildOperations([buildHookDraft(1000), buildHookDraft(2000)], {
       status: 'conflict',
     });
@@ -94,7 +94,7 @@ describe('overlayHooks', () => {
 describe('overlayEntries', () => {
   const getIds = (entries) => entries.map(({ id }) => id);
 
-  it('sorts by the queued hook order', () => {
+  test('sorts by the queued hook order', () => {
     const entries = overlayEntries(
       buildSnapshot([FIRST_ENTRY, SECOND_ENTRY]),
       buildOperations([dropToLast]),
@@ -103,7 +103,7 @@ describe('overlayEntries', () => {
     expect(getIds(entries)).toEqual(['b', 'a']);
   });
 
-  it('applies an uploaded change to a snapshot from just after the upload', () => {
+  test('applies an uploaded change to a snapshot from just after the upload', () => {
     const snapshot = buildSnapshot([FIRST_ENTRY, SECOND_ENTRY], 100200);
 
     expect(getIds(overlayEntries(snapshot, buildOperations([dropToLast], UPLOADED)))).toEqual([
@@ -112,7 +112,7 @@ describe('overlayEntries', () => {
     ]);
   });
 
-  it('leaves a later snapshot as it is', () => {
+  test('leaves a later snapshot as it is', () => {
     const snapshot = buildSnapshot([FIRST_ENTRY, SECOND_ENTRY], 105000);
 
     expect(getIds(overlayEntries(snapshot, buildOperations([dropToLast], UPLOADED)))).toEqual([
@@ -121,13 +121,13 @@ describe('overlayEntries', () => {
     ]);
   });
 
-  it('lists a walk-up entry once when the snapshot arrives before the acknowledgement', () => {
+  test('lists a walk-up entry once when the snapshot arrives before the acknowledgement', () => {
     const operations = buildOperations([buildAddEntry({ entry: FIRST_ENTRY })]);
 
     expect(getIds(overlayEntries(buildSnapshot([FIRST_ENTRY]), operations))).toEqual(['a']);
   });
 
-  it('gives the entries of a started class to the scorekeeper', () => {
+  test('gives the entries of a started class to the scorekeeper', () => {
     const snapshot = buildSnapshot([FIRST_ENTRY, { ...SECOND_ENTRY, classId: 'super-farm' }]);
 
     const entries = overlayEntries(snapshot, buildOperations([buildStartClass(EVENT_CLASS)]));
@@ -137,7 +137,7 @@ describe('overlayEntries', () => {
 });
 
 describe('overlayEvent', () => {
-  it.each([
+  test.each([
     ['scheduled', 'live'],
     ['final', 'final'],
     ['cancelled', 'cancelled'],
@@ -152,7 +152,7 @@ describe('overlayEvent', () => {
 });
 
 describe('overlayEventClasses', () => {
-  it.each([
+  test.each([
     ['pending', 'pulling'],
     ['final', 'final'],
   ])('shows a started %s class as %s', (status, expectedStatus) => {
@@ -168,7 +168,7 @@ describe('overlayEventClasses', () => {
 });
 
 describe('overlayCompetitors', () => {
-  it("adds a walk-up's new driver to the roster", () => {
+  test("adds a walk-up's new driver to the roster", () => {
     const operations = buildOperations([
       buildAddEntry({ entry: FIRST_ENTRY, newCompetitor: { id: 'new' } }),
     ]);

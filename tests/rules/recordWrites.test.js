@@ -1,5 +1,4 @@
 /** The forms' write modules, through the real rules and callables. */
-import { saveEvent } from '@src/data/writes/events';
 import {
   saveClass,
   saveCompetitor,
@@ -9,24 +8,15 @@ import {
 } from '@src/data/writes/records';
 
 import {
-  buildAdmissionPrice,
   buildClass,
   buildCompetitor,
   buildEvent,
-  buildEventClass,
-  buildScoredClass,
   buildSeason,
   buildSponsor,
   listDocuments,
 } from '../support/documents.js';
-import {
-  TEST_LOGINS,
-  createClient,
-  createStaffAccount,
-  readCollection,
-  readDocument,
-  resetDatabase,
-} from '../support/emulator/index.js';
+import { readCollection, readDocument } from '../support/emulator/index.js';
+import { createDraft, setUp, updateDraft } from '../support/recordWrites.js';
 
 const SEASON_FIELDS = {
   year: 2027,
@@ -39,27 +29,6 @@ const SEASON_FIELDS = {
   rainOutPoints: 5,
 };
 
-const EVENT_FIELDS = {
-  seasonId: 'season',
-  name: 'Badger Bluff Shootout',
-  date: '2026-07-25',
-  timezone: 'America/Chicago',
-  gatesOpen: '17:00',
-  startTime: '19:00',
-  prices: [
-    { label: 'Adult', priceCents: 2000 },
-    { label: 'Kids', priceCents: 0 },
-  ],
-  admissionSummary: 'Adult $20 · Kids free',
-  venueName: 'Sauk County Fairgrounds',
-  streetAddress: '',
-  city: 'Baraboo',
-  state: 'WI',
-  coordinates: { lat: 43.98, lng: -90.5 },
-  classIds: ['pro-stock'],
-  notice: '',
-};
-
 const SPONSOR_FIELDS = {
   name: 'Valley Feed',
   tier: 'gold',
@@ -70,20 +39,6 @@ const SPONSOR_FIELDS = {
 };
 
 const COMPETITOR_FIELDS = { firstName: 'Rosa', lastName: 'Muñoz', hometown: '', active: true };
-
-const createDraft = (fields) => ({ id: 'created', isNew: true, fields });
-const updateDraft = (id, fields) => ({ id, isNew: false, fields });
-
-/** Resolves with a client of the fixtures' owner. */
-async function setUp(documents) {
-  await resetDatabase(documents);
-  return createClient(await createStaffAccount(TEST_LOGINS.scorekeeper));
-}
-
-async function readSortedField(path, field) {
-  const documents = await readCollection(path);
-  return documents.sort((a, b) => a.sort - b.sort).map((document) => document[field]);
-}
 
 describe('every record', () => {
   test('belongs to its creator', async () => {
@@ -215,85 +170,5 @@ describe('saveVehicle', () => {
     await saveVehicle(firebase, createDraft(fields));
 
     expect(await readDocument('vehicles/created')).toMatchObject(fields);
-  });
-});
-
-describe('saveEvent', () => {
-  const SEASON = { ...buildSeason(), ...buildClass(), ...buildClass({ id: 'super-farm' }) };
-
-  test('creates a scheduled event with its coordinates', async () => {
-    const firebase = await setUp(SEASON);
-
-    await saveEvent(firebase, createDraft(EVENT_FIELDS));
-
-    expect(await readDocument('events/created')).toMatchObject({
-      status: 'scheduled',
-      lat: 43.98,
-      lng: -90.5,
-    });
-  });
-
-  test('fits 20 prices and 40 classes in one commit', async () => {
-    const firebase = await setUp(SEASON);
-    const prices = Array.from({ length: 20 }, (_, index) => ({ label: 'Seat', priceCents: index }));
-    const classIds = Array.from({ length: 40 }, (_, index) => `class-${index}`);
-
-    await saveEvent(firebase, createDraft({ ...EVENT_FIELDS, prices, classIds }));
-
-    expect(await readCollection('events/created/admissionPrices')).toHaveLength(20);
-    expect(await readCollection('events/created/eventClasses')).toHaveLength(40);
-  });
-
-  test('a retry leaves nothing behind that was removed since the first attempt', async () => {
-    const firebase = await setUp(SEASON);
-    await saveEvent(firebase, createDraft(EVENT_FIELDS));
-
-    await saveEvent(firebase, createDraft({ ...EVENT_FIELDS, prices: [], classIds: [] }));
-
-    expect(await readCollection('events/created/admissionPrices')).toEqual([]);
-    expect(await readCollection('events/created/eventClasses')).toEqual([]);
-  });
-
-  test('replaces the stored prices, in order', async () => {
-    const firebase = await setUp({ ...SEASON, ...buildEvent(), ...buildAdmissionPrice() });
-    const { prices, admissionSummary } = EVENT_FIELDS;
-
-    await saveEvent(firebase, updateDraft('event', { prices, admissionSummary }));
-
-    expect(await readSortedField('events/event/admissionPrices', 'label')).toEqual([
-      'Adult',
-      'Kids',
-    ]);
-  });
-
-  test('reorders a live event without resetting a class’s status', async () => {
-    const firebase = await setUp({ ...SEASON, ...buildScoredClass({ entries: [300] }) });
-
-    await saveEvent(firebase, updateDraft('event', { classIds: ['super-farm', 'pro-stock'] }));
-
-    expect(await readSortedField('events/event/eventClasses', 'status')).toEqual([
-      'pending',
-      'pulling',
-    ]);
-  });
-
-  test('keeps an event live when its last open class is exchanged', async () => {
-    const firebase = await setUp({
-      ...SEASON,
-      ...buildScoredClass({ status: 'final', event: { status: 'live' }, entries: [300] }),
-      ...buildEventClass({ classId: 'mod-4x4', sort: 1 }),
-    });
-
-    await saveEvent(firebase, updateDraft('event', { classIds: ['pro-stock', 'super-farm'] }));
-
-    expect((await readDocument('events/event')).status).toBe('live');
-  });
-
-  test('refuses to remove a class that has hooks', async () => {
-    const firebase = await setUp(buildScoredClass({ entries: [300] }));
-
-    const saving = saveEvent(firebase, updateDraft('event', { classIds: [] }));
-
-    await expect(saving).rejects.toMatchObject({ details: { reason: 'eventClassHasHooks' } });
   });
 });

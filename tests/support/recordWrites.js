@@ -1,0 +1,10 @@
+import { TEST_LOGINS, createClient, createStaffAccount, resetDatabase } from './emulator/index.js';
+
+export const createDraft = (fields) => ({ id: 'created', isNew: true, fields });
+export const updateDraft = (id, fields) => ({ id, isNew: false, fields });
+
+/** Resolves with a client of the fixtures' owner. */
+export async function setUp(documents) {
+  await resetDatabase(documents);
+  return createClient(await createStaffAccount(TEST_LOGINS.scorekeeper));
+}

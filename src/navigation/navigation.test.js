@@ -1,23 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { StatusBar } from 'react-native';
 
+import { pressControl } from '../../tests/support/screens/controls';
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
 
 test('the tab bar opens a tab', async () => {
   const app = await renderApp('/');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Schedule' }));
-  await advanceTime();
+  await pressControl('Schedule', 'tab');
 
   expect(app.getPathname()).toBe('/schedule');
 });
 
 test('Back returns to the previous tab', async () => {
   const app = await renderApp('/standings');
-  fireEvent.press(screen.getByRole('tab', { name: 'Schedule' }));
-  await advanceTime();
+  await pressControl('Schedule', 'tab');
 
   act(() => router.back());
   await advanceTime();
@@ -34,8 +33,7 @@ test('an unknown link shows the not-found screen', async () => {
 test('the not-found screen leads to Live', async () => {
   const app = await renderApp('/no/such/page');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Go to Live' }));
-  await advanceTime();
+  await pressControl('Go to Live');
 
   expect(app.getPathname()).toBe('/');
 });
@@ -49,8 +47,7 @@ test('an empty database shows "Season not set up yet"', async () => {
 test('Back from a deep link leads into the app', async () => {
   const app = await renderApp('/sponsors');
 
-  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  await advanceTime();
+  await pressControl('Back');
 
   expect(app.getPathname()).toBe('/');
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildEvent, buildScoredClass, buildSeason } from '../../tests/support/documents';
+import { pressControl } from '../../tests/support/screens/controls';
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
 
 const DOCUMENTS = {
@@ -49,8 +50,7 @@ test('the latest event names its class winners', async () => {
 test('an event opens Event results', async () => {
   const app = await renderApp('/results', { documents: DOCUMENTS });
 
-  fireEvent.press(screen.getByRole('button', { name: /^Spring Pull/ }));
-  await advanceTime();
+  await pressControl(/^Spring Pull/);
 
   expect(app.getPathname()).toBe('/events/spring/results');
 });
@@ -62,8 +62,7 @@ test.each([
   const liveEvent = buildEvent({ id: 'tonight', name: 'Night Pull', status: 'live' });
   const app = await renderApp('/results', { documents: { ...documents, ...liveEvent } });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Night Pull, results so far' }));
-  await advanceTime();
+  await pressControl('Night Pull, results so far');
 
   expect(app.getPathname()).toBe('/events/tonight/results');
 });

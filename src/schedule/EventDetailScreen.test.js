@@ -1,6 +1,5 @@
 import { screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
-import MapView, { Marker } from 'react-native-maps';
 
 import { buildAdmissionPrice, buildEvent, buildScoredClass } from '../../tests/support/documents';
 import { pressControl } from '../../tests/support/screens/controls';

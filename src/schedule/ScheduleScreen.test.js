@@ -1,7 +1,8 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { FIXED_NOW, buildEvent, buildEventClass, buildSeason } from '../../tests/support/documents';
 import { setPhoneZone } from '../../tests/support/phoneZone';
+import { pressControl } from '../../tests/support/screens/controls';
 import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
 import { lightColors } from '../theme/colors';
 
@@ -132,8 +133,7 @@ describe('navigation', () => {
   test('a row opens Event detail', async () => {
     const app = await renderSchedule([{}]);
 
-    fireEvent.press(screen.getByRole('button', { name: /^Cedar/ }));
-    await advanceTime();
+    await pressControl(/^Cedar/);
 
     expect(app.getPathname()).toBe('/events/event');
   });
@@ -141,8 +141,7 @@ describe('navigation', () => {
   test('the Results link of a final event opens Event results', async () => {
     const app = await renderSchedule([{ status: 'final' }]);
 
-    fireEvent.press(screen.getByRole('link', { name: 'Results of Cedar County Fair Pull' }));
-    await advanceTime();
+    await pressControl('Results of Cedar County Fair Pull', 'link');
 
     expect(app.getPathname()).toBe('/events/event/results');
   });
@@ -161,10 +160,8 @@ describe('navigation', () => {
     ]);
     await app.writeDocuments(buildSeason({ id: '2025', year: 2025, isCurrent: false }));
 
-    fireEvent.press(screen.getByRole('button', { name: 'Season 2026' }));
-    await advanceTime();
-    fireEvent.press(screen.getByRole('radio', { name: /^2025/ }));
-    await advanceTime();
+    await pressControl('Season 2026');
+    await pressControl(/^2025/, 'radio');
 
     expect(listTexts(/ year$/)).toEqual(['Last year']);
   });
@@ -181,8 +178,7 @@ describe('states', () => {
     const app = await renderSchedule([{}], { serverState: 'failing' });
     app.database.setServerState('answering');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-    await advanceTime();
+    await pressControl('Try again');
 
     expect(screen.getByText('Cedar County Fair Pull')).toBeOnTheScreen();
   });
@@ -202,8 +198,7 @@ describe('states', () => {
     const app = await renderSchedule([{}]);
     await app.setIsOnline(false);
 
-    fireEvent.press(screen.getByRole('button', { name: /^Cedar/ }));
-    await advanceTime();
+    await pressControl(/^Cedar/);
 
     expect(screen.getByText('220 Fairground Road, Tipton, IA')).toBeOnTheScreen();
   });

@@ -2,7 +2,8 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import { buildSponsor } from '../../tests/support/documents';
-import { advanceTime, renderApp } from '../../tests/support/screens/renderApp';
+import { pressControl } from '../../tests/support/screens/controls';
+import { renderApp } from '../../tests/support/screens/renderApp';
 
 const LOGO_URL = 'https://logos.example/coulee.png';
 
@@ -60,8 +61,7 @@ describe('a sponsor', () => {
     jest.spyOn(Linking, 'openURL').mockRejectedValueOnce(new Error('No activity found'));
     await renderSponsor({ website: 'https://coulee.example' });
 
-    fireEvent.press(screen.getByRole('link', { name: 'Visit website' }));
-    await advanceTime();
+    await pressControl('Visit website', 'link');
 
     expect(screen.getByText('Couldn’t open the website on this phone.')).toBeOnTheScreen();
   });

@@ -8,8 +8,7 @@ import { TEST_LOGINS } from '../../dev/testLogins';
 import { buildClass, buildScoredClass, buildSeason } from '../../tests/support/documents';
 import { fillInputs, pressControl } from '../../tests/support/screens/controls';
 import { advanceTime } from '../../tests/support/screens/renderApp';
-import { ROSTER } from '../../tests/support/screens/roster';
-import { renderStaffRoute } from '../../tests/support/screens/staffForms';
+import { ROSTER, renderStaffRoute } from '../../tests/support/screens/staffForms';
 import { storeQueue } from '../../tests/support/screens/storeQueue';
 
 jest.mock('@src/data/uploadQueue/uploadOperation');

@@ -6,8 +6,8 @@ import { saveClass, saveCompetitor, saveSeason, saveVehicle } from '@src/data/wr
 
 import { buildClass, buildEvent, buildSeason } from '../../tests/support/documents';
 import { fillInputs, pressControl } from '../../tests/support/screens/controls';
-import { ROSTER } from '../../tests/support/screens/roster';
 import {
+  ROSTER,
   createRefusal,
   getLastDraft,
   renderStaffRoute,

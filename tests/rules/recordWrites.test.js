@@ -16,7 +16,7 @@ import {
   listDocuments,
 } from '../support/documents.js';
 import { readCollection, readDocument } from '../support/emulator/index.js';
-import { createDraft, setUp, updateDraft } from '../support/recordWrites.js';
+import { buildEditDraft, buildNewDraft, setUpOwnerClient } from '../support/recordWrites.js';
 
 const SEASON_FIELDS = {
   year: 2027,
@@ -42,9 +42,9 @@ const COMPETITOR_FIELDS = { firstName: 'Rosa', lastName: 'Muñoz', hometown: '',
 
 describe('every record', () => {
   test('belongs to its creator', async () => {
-    const firebase = await setUp();
+    const firebase = await setUpOwnerClient();
 
-    await saveSponsor(firebase, createDraft(SPONSOR_FIELDS));
+    await saveSponsor(firebase, buildNewDraft(SPONSOR_FIELDS));
 
     expect(await readDocument('sponsors/created')).toEqual({
       id: 'created',
@@ -54,9 +54,9 @@ describe('every record', () => {
   });
 
   test('keeps the fields that a draft leaves out', async () => {
-    const firebase = await setUp(buildSponsor({ description: 'Pie' }));
+    const firebase = await setUpOwnerClient(buildSponsor({ description: 'Pie' }));
 
-    await saveSponsor(firebase, updateDraft('sponsor', { name: 'Dot’s' }));
+    await saveSponsor(firebase, buildEditDraft('sponsor', { name: 'Dot’s' }));
 
     expect(await readDocument('sponsors/sponsor')).toMatchObject({
       name: 'Dot’s',
@@ -65,17 +65,17 @@ describe('every record', () => {
   });
 
   test('is not re-created by an edit after its deletion', async () => {
-    const firebase = await setUp();
+    const firebase = await setUpOwnerClient();
 
-    const saving = saveSponsor(firebase, updateDraft('sponsor', SPONSOR_FIELDS));
+    const saving = saveSponsor(firebase, buildEditDraft('sponsor', SPONSOR_FIELDS));
 
     await expect(saving).rejects.toMatchObject({ code: 'not-found' });
   });
 
   test('refuses a colleague’s edit', async () => {
-    const firebase = await setUp(buildSponsor({ ownerUid: 'staff' }));
+    const firebase = await setUpOwnerClient(buildSponsor({ ownerUid: 'staff' }));
 
-    const saving = saveSponsor(firebase, updateDraft('sponsor', { name: 'Dot’s' }));
+    const saving = saveSponsor(firebase, buildEditDraft('sponsor', { name: 'Dot’s' }));
 
     await expect(saving).rejects.toMatchObject({ code: 'permission-denied' });
   });
@@ -83,19 +83,19 @@ describe('every record', () => {
 
 describe('saveSeason', () => {
   test('creates a season with its options', async () => {
-    const firebase = await setUp();
+    const firebase = await setUpOwnerClient();
 
-    await saveSeason(firebase, createDraft(SEASON_FIELDS));
+    await saveSeason(firebase, buildNewDraft(SEASON_FIELDS));
 
     expect(await readDocument('seasons/created')).toMatchObject(SEASON_FIELDS);
   });
 
   test('copies 30 classes, once, for the new season and its owner', async () => {
-    const firebase = await setUp(buildSeason());
+    const firebase = await setUpOwnerClient(buildSeason());
     const copiedClasses = Array.from({ length: 30 }, (_, sort) =>
       listDocuments(buildClass({ id: `class-${sort}`, sort, ownerUid: 'staff' }), 'classes'),
     ).flat();
-    const draft = createDraft({ ...SEASON_FIELDS, copiedClasses });
+    const draft = buildNewDraft({ ...SEASON_FIELDS, copiedClasses });
 
     await saveSeason(firebase, draft);
     await saveSeason(firebase, draft);
@@ -105,17 +105,17 @@ describe('saveSeason', () => {
   });
 
   test('changes the year of a season without events', async () => {
-    const firebase = await setUp(buildSeason());
+    const firebase = await setUpOwnerClient(buildSeason());
 
-    await saveSeason(firebase, updateDraft('season', { year: 2030 }));
+    await saveSeason(firebase, buildEditDraft('season', { year: 2030 }));
 
     expect((await readDocument('seasons/season')).year).toBe(2030);
   });
 
   test('refuses a year that would strand an event', async () => {
-    const firebase = await setUp({ ...buildSeason(), ...buildEvent() });
+    const firebase = await setUpOwnerClient({ ...buildSeason(), ...buildEvent() });
 
-    const saving = saveSeason(firebase, updateDraft('season', { year: 2030 }));
+    const saving = saveSeason(firebase, buildEditDraft('season', { year: 2030 }));
 
     await expect(saving).rejects.toMatchObject({ details: { reason: 'seasonYearInUse' } });
   });
@@ -123,7 +123,7 @@ describe('saveSeason', () => {
 
 describe('saveClass', () => {
   test('creates a class without a weight limit', async () => {
-    const firebase = await setUp(buildSeason());
+    const firebase = await setUpOwnerClient(buildSeason());
     const fields = {
       seasonId: 'season',
       name: 'Open',
@@ -132,7 +132,7 @@ describe('saveClass', () => {
       sort: 1,
     };
 
-    await saveClass(firebase, createDraft(fields));
+    await saveClass(firebase, buildNewDraft(fields));
 
     expect(await readDocument('classes/created')).toMatchObject(fields);
   });
@@ -140,9 +140,9 @@ describe('saveClass', () => {
 
 describe('saveCompetitor', () => {
   test('creates the first vehicle once, also on a retry', async () => {
-    const firebase = await setUp();
+    const firebase = await setUpOwnerClient();
     const firstVehicle = { name: 'La Bestia', vehicleType: 'tractor' };
-    const draft = createDraft({ ...COMPETITOR_FIELDS, firstVehicle });
+    const draft = buildNewDraft({ ...COMPETITOR_FIELDS, firstVehicle });
 
     await saveCompetitor(firebase, draft);
     await saveCompetitor(firebase, draft);
@@ -153,10 +153,10 @@ describe('saveCompetitor', () => {
   });
 
   test('creates no vehicle without a name', async () => {
-    const firebase = await setUp();
+    const firebase = await setUpOwnerClient();
     const firstVehicle = { name: '', vehicleType: 'tractor' };
 
-    await saveCompetitor(firebase, createDraft({ ...COMPETITOR_FIELDS, firstVehicle }));
+    await saveCompetitor(firebase, buildNewDraft({ ...COMPETITOR_FIELDS, firstVehicle }));
 
     expect(await readCollection('vehicles')).toEqual([]);
   });
@@ -164,10 +164,10 @@ describe('saveCompetitor', () => {
 
 describe('saveVehicle', () => {
   test('adds a vehicle to a colleague’s competitor', async () => {
-    const firebase = await setUp(buildCompetitor({ ownerUid: 'staff' }));
+    const firebase = await setUpOwnerClient(buildCompetitor({ ownerUid: 'staff' }));
     const fields = { competitorId: 'competitor', name: 'Hay Fever', vehicleType: 'tractor' };
 
-    await saveVehicle(firebase, createDraft(fields));
+    await saveVehicle(firebase, buildNewDraft(fields));
 
     expect(await readDocument('vehicles/created')).toMatchObject(fields);
   });

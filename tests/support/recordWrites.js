@@ -1,10 +1,10 @@
 import { TEST_LOGINS, createClient, createStaffAccount, resetDatabase } from './emulator/index.js';
 
-export const createDraft = (fields) => ({ id: 'created', isNew: true, fields });
-export const updateDraft = (id, fields) => ({ id, isNew: false, fields });
+export const buildNewDraft = (fields) => ({ id: 'created', isNew: true, fields });
+export const buildEditDraft = (id, fields) => ({ id, isNew: false, fields });
 
 /** Resolves with a client of the fixtures' owner. */
-export async function setUp(documents) {
+export async function setUpOwnerClient(documents) {
   await resetDatabase(documents);
   return createClient(await createStaffAccount(TEST_LOGINS.scorekeeper));
 }

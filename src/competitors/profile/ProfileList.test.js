@@ -1,25 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 
-import { FIXED_NOW } from '../../../tests/support/documents';
 import { getButton, pressControl } from '../../../tests/support/screens/controls';
-import { renderApp } from '../../../tests/support/screens/renderApp';
+import {
+  PULL_OFF,
+  TWO_EVENTS,
+  WIN,
+  expectLabels,
+  renderProfile,
+  renderSeason,
+} from '../../../tests/support/screens/profile';
 import { buildScoredSeason, kuehl, voss } from '../../../tests/support/seasonDocuments';
-
-const WIN = { entries: [voss(312.45), kuehl(300)] };
-const PULL_OFF = { entries: [voss('FP', 280), kuehl('FP', 295)] };
-const TWO_EVENTS = buildScoredSeason({ events: [WIN, PULL_OFF] });
-
-function renderProfile(documents, { competitorId = 'marcy-voss', ...options } = {}) {
-  return renderApp(`/competitors/${competitorId}`, { documents, now: FIXED_NOW, ...options });
-}
-
-function renderSeason(events, season) {
-  return renderProfile(buildScoredSeason({ events, season }));
-}
-
-function expectLabels(...labels) {
-  labels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
-}
 
 describe('the event history', () => {
   test('rows read event, date, class, position, distance and points, latest first', async () => {

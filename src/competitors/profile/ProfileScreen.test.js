@@ -1,35 +1,22 @@
 import { screen } from 'expo-router/testing-library';
 
-import {
-  FIXED_NOW,
-  buildClass,
-  buildCompetitor,
-  buildSeason,
-} from '../../../tests/support/documents';
+import { buildClass, buildCompetitor, buildSeason } from '../../../tests/support/documents';
 import { getButton, pressControl } from '../../../tests/support/screens/controls';
-import { advanceTime, renderApp } from '../../../tests/support/screens/renderApp';
-import { buildScoredSeason, kuehl, voss } from '../../../tests/support/seasonDocuments';
+import {
+  TWO_EVENTS,
+  WIN,
+  expectLabels,
+  renderProfile,
+  renderSeason,
+} from '../../../tests/support/screens/profile';
+import { advanceTime } from '../../../tests/support/screens/renderApp';
+import { buildScoredSeason, voss } from '../../../tests/support/seasonDocuments';
 
-const WIN = { entries: [voss(312.45), kuehl(300)] };
-const PULL_OFF = { entries: [voss('FP', 280), kuehl('FP', 295)] };
-const TWO_EVENTS = buildScoredSeason({ events: [WIN, PULL_OFF] });
 const LAST_SEASON = buildScoredSeason({
   season: { id: '2025', year: 2025, isCurrent: false },
   pullClass: { id: '2025-pro-stock' },
   events: [{ ...WIN, event: { id: '2025-finals', name: 'Finals' } }],
 });
-
-function renderProfile(documents, { competitorId = 'marcy-voss', ...options } = {}) {
-  return renderApp(`/competitors/${competitorId}`, { documents, now: FIXED_NOW, ...options });
-}
-
-function renderSeason(events, season) {
-  return renderProfile(buildScoredSeason({ events, season }));
-}
-
-function expectLabels(...labels) {
-  labels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
-}
 
 describe('the summary', () => {
   test('it shows the name, hometown and vehicle', async () => {

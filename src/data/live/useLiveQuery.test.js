@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
 import { buildSponsor } from '../../../tests/support/documents';
+import { pressControl } from '../../../tests/support/screens/controls';
 import { advanceTime, renderApp } from '../../../tests/support/screens/renderApp';
 
 const documents = buildSponsor({ name: 'Coulee Seed' });
@@ -56,8 +57,7 @@ describe('without saved data', () => {
     const app = await renderApp('/sponsors', { documents, serverState: 'failing' });
     app.database.setServerState('answering');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-    await advanceTime();
+    await pressControl('Try again');
 
     expect(screen.getByText('Coulee Seed')).toBeOnTheScreen();
   });
@@ -113,8 +113,7 @@ describe('listeners', () => {
   test('a listener closes a minute after its last screen', async () => {
     const app = await renderApp('/sponsors', { documents });
 
-    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-    await advanceTime();
+    await pressControl('Back');
     await advanceTime(60000);
 
     expect(countSponsorListeners(app)).toBe(0);

@@ -4,9 +4,9 @@ import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
 
 import { buildEntry, buildHook } from '../../../tests/support/documents';
 import { pressLastControl } from '../../../tests/support/screens/controls';
-import { FIRST_HOOK_ID } from '../../../tests/support/screens/keypad';
 import { advanceTime } from '../../../tests/support/screens/renderApp';
 import {
+  FIRST_HOOK_ID,
   expectActiveDriver,
   expectTypedDistance,
   listUploadedHooks,

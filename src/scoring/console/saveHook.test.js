@@ -7,8 +7,8 @@ import { uploadOperation } from '@src/data/uploadQueue/uploadOperation';
 
 import { buildHook } from '../../../tests/support/documents';
 import { pressLastControl } from '../../../tests/support/screens/controls';
-import { FIRST_HOOK_ID } from '../../../tests/support/screens/keypad';
 import {
+  FIRST_HOOK_ID,
   expectActiveDriver,
   expectTypedDistance,
   listUploadedHooks,

@@ -10,6 +10,7 @@ export const ENTRIES = [
   { driver: 'Ike de Boer', vehicle: 'Dutch Courage' },
   { driver: 'Luis Muñoz', vehicle: 'Second Mortgage' },
 ];
+
 export const buildDocuments = (fields) => buildScoredClass({ entries: ENTRIES, ...fields });
 
 export function renderLive(documents = buildDocuments(), { path = '/', ...options } = {}) {

@@ -8,6 +8,7 @@ import { pressLastControl } from './controls';
 import { renderApp } from './renderApp';
 
 export const CONSOLE_PATH = '/staff/scoring/event/pro-stock';
+export const FIRST_HOOK_ID = 'event-pro-stock-1_1';
 
 /**
  * Renders a scoring route as the scorekeeper. `entries`, `status`, `season` and `event` go to

@@ -1,6 +1,12 @@
 import { TEST_LOGINS } from '../../../dev/testLogins';
-import { FIXED_NOW } from '../documents';
+import { FIXED_NOW, buildCompetitor, buildVehicle } from '../documents';
 import { renderApp } from './renderApp';
+
+export const ROSTER = {
+  ...buildCompetitor(),
+  ...buildCompetitor({ id: 'munoz', firstName: 'Rosa', lastName: 'Muñoz', hometown: '' }),
+  ...buildVehicle(),
+};
 
 /** Renders a staff route, signed in as the owner of the fixtures unless `options` has a `login`. */
 export function renderStaffRoute(path, documents, options) {

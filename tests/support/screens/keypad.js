@@ -1,1 +1,0 @@
-export const FIRST_HOOK_ID = 'event-pro-stock-1_1';

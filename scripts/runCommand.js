@@ -5,15 +5,15 @@ import { once } from 'node:events';
 export async function runCommand(command, args, { cwd, env } = {}) {
   const child = spawn(command, args, { cwd, env: { ...process.env, ...env }, stdio: 'inherit' });
   // Ctrl-C reaches the whole process group, but SIGTERM reaches this process only.
-  function terminate() {
+  function terminateChild() {
     child.kill();
     process.exit(1);
   }
-  process.once('SIGTERM', terminate);
+  process.once('SIGTERM', terminateChild);
   try {
     const [exitCode] = await once(child, 'exit');
     return exitCode ?? 1;
   } finally {
-    process.off('SIGTERM', terminate);
+    process.off('SIGTERM', terminateChild);
   }
 }

@@ -40,7 +40,7 @@ export function joinLines(...lines) {
 }
 
 /** "tractor" is "Tractor". */
-export function capitalize(text) {
+export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -30,7 +30,7 @@ export const StandingsRow = memo(function StandingsRow({
   const hasColumns = widthClass === 'regular';
   const isSingleColumn = widthClass === 'singleColumn';
   const { rank, names, gap, tieBreak, events, wins } = describeRow(row);
-  // A vehicle's row always names its drivers. A driver's row has the gap in place of the vehicle.
+  // A vehicle's row always names its drivers. A driver's row has the gap instead of the vehicle.
   const hasNames = pointsBasis === 'vehicle' || !gap;
   const details = hasColumns ? gap : joinDetails(...[gap, events, wins].map(preventWrap));
   const points = formatCount(row.points, 'point');

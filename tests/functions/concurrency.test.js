@@ -20,7 +20,7 @@ import {
 jest.mock('firebase-functions/logger');
 
 const EVENT_CLASS = { eventId: 'event', classId: 'pro-stock' };
-// They place an upload before, inside and after the transaction of a warm callable.
+// They time an upload before, inside and after the transaction of a warm callable.
 const UPLOAD_DELAYS_MS = [0, 20, 40, 80];
 
 async function uploadHook(client, delayMs) {

@@ -6,13 +6,13 @@ const CLASS_PATH = `${EVENT_PATH}/2026-mod-4x4`;
 
 /** A scene of the class's entries after pressing the buttons named `buttonNames`. */
 function buildClassScene(name, buttonNames, finishSteps) {
-  async function steps(page) {
+  async function runSteps(page) {
     for (const buttonName of buttonNames) {
       await page.getByRole('button', { name: buttonName }).last().click();
     }
     await finishSteps?.(page);
   }
-  return { name: `entries-${name}`, path: CLASS_PATH, login, steps };
+  return { name: `entries-${name}`, path: CLASS_PATH, login, steps: runSteps };
 }
 
 const NEW_ENTRY = ['Add entries', /^New driver or substitute/];

@@ -20,7 +20,7 @@ export function createListenerPool(dependencies) {
     clearTimeout(subscription.idleTimer);
     if (isPinned) subscription.listener.pin();
 
-    function close() {
+    function closeSubscription() {
       subscription.listener.close();
       subscriptionsByKey.delete(sourceKey);
     }
@@ -28,8 +28,8 @@ export function createListenerPool(dependencies) {
     return function release() {
       subscription.referenceCount -= 1;
       if (subscription.referenceCount > 0) return;
-      if (source.isStaffOnly) close();
-      else subscription.idleTimer = setTimeout(close, IDLE_TIMEOUT_MS);
+      if (source.isStaffOnly) closeSubscription();
+      else subscription.idleTimer = setTimeout(closeSubscription, IDLE_TIMEOUT_MS);
     };
   }
 

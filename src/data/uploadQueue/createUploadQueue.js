@@ -76,7 +76,7 @@ export function createUploadQueue({
     return skippedIds.size === 0;
   }
 
-  async function drain() {
+  async function drainQueue() {
     let isComplete;
     do {
       isPassRequested = false;
@@ -96,7 +96,7 @@ export function createUploadQueue({
   function flush() {
     clock.clearTimeout(retryTimer);
     isPassRequested = true;
-    activeDrain ??= drain();
+    activeDrain ??= drainQueue();
     return activeDrain;
   }
 

@@ -1,6 +1,6 @@
-import { capitalize, formatWeight, joinDetails } from '@src/format/text';
+import { capitalizeText, formatWeight, joinDetails } from '@src/format/text';
 
 /** "Tractor · 10,000 lb". */
 export function formatClassDetails({ vehicleType, weightLimitLb }) {
-  return joinDetails(capitalize(vehicleType), weightLimitLb && formatWeight(weightLimitLb));
+  return joinDetails(capitalizeText(vehicleType), weightLimitLb && formatWeight(weightLimitLb));
 }

@@ -47,7 +47,7 @@ function DeleteCompetitorButton({ competitor }) {
   const { submit } = useRecordFormContext();
   const name = getFullName(competitor);
 
-  function deactivate() {
+  function deactivateCompetitor() {
     setValue('active', false, { shouldDirty: true });
     submit(`${name} deactivated`);
   }
@@ -56,7 +56,7 @@ function DeleteCompetitorButton({ competitor }) {
     reasons: DEACTIVATION_REASONS,
     title: 'Deactivate',
     message: 'An inactive driver leaves the roster and keeps their results.',
-    onPress: deactivate,
+    onPress: deactivateCompetitor,
   };
   return (
     <DeleteButton

@@ -2,7 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 
 import { getFullName } from '@domain/competitorNames';
 import { findLikelyDuplicate } from '@domain/duplicateCompetitors';
-import { capitalize, joinPhrases } from '@src/format/text';
+import { capitalizeText, joinPhrases } from '@src/format/text';
 import { Avatar } from '@src/ui/Avatar';
 import { Button } from '@src/ui/Button';
 import { Field } from '@src/ui/Field';
@@ -94,7 +94,7 @@ export function EntryFields({
         <NameField name="newCompetitor.hometown" label="Hometown (optional)" />
       </ChoiceField>
       <ChoiceField subject={vehicleType} chosenRow={vehicleRow} onChoose={onChooseVehicle}>
-        <NameField name="newVehicle.name" label={`${capitalize(vehicleType)} name`} />
+        <NameField name="newVehicle.name" label={`${capitalizeText(vehicleType)} name`} />
       </ChoiceField>
       <SectionHeader title="Entry" />
       <ExhibitionField />

@@ -1,9 +1,9 @@
 import { VEHICLE_TYPES } from '@domain/enums';
-import { capitalize } from '@src/format/text';
+import { capitalizeText } from '@src/format/text';
 
 import { SegmentedField } from './SegmentedField';
 
-const OPTIONS = VEHICLE_TYPES.map((value) => ({ value, label: capitalize(value) }));
+const OPTIONS = VEHICLE_TYPES.map((value) => ({ value, label: capitalizeText(value) }));
 
 export function VehicleTypeField({ name = 'vehicleType' }) {
   return <SegmentedField name={name} label="Vehicle type" options={OPTIONS} />;

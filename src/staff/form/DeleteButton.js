@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { capitalize } from '@src/format/text';
+import { capitalizeText } from '@src/format/text';
 import { spacing } from '@src/theme/metrics';
 import { Button } from '@src/ui/Button';
 import { showSuccessToast } from '@src/ui/toast';
@@ -16,7 +16,7 @@ export function DeleteButton(props) {
 
   function closeForm() {
     dialog.close();
-    showSuccessToast(`${capitalize(recordType)} deleted`);
+    showSuccessToast(`${capitalizeText(recordType)} deleted`);
     finish();
   }
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useSession } from '@src/auth/SessionProvider';
-import { capitalize } from '@src/format/text';
+import { capitalizeText } from '@src/format/text';
 import { SCREEN_PADDING, spacing } from '@src/theme/metrics';
 import { FooterBar } from '@src/ui/FooterBar';
 import { Notice } from '@src/ui/Notice';
@@ -50,7 +50,7 @@ export function RecordForm({ recordType, children, ...props }) {
         title={`Save ${recordType}`}
         error={saveError}
         isSaving={isSaving}
-        onPress={() => submit(`${capitalize(recordType)} saved`)}
+        onPress={() => submit(`${capitalizeText(recordType)} saved`)}
       />
     );
   }

@@ -1,4 +1,4 @@
-import { capitalize } from '@src/format/text';
+import { capitalizeText } from '@src/format/text';
 import { NotFoundState } from '@src/ui/NotFoundState';
 import { QueryBoundary } from '@src/ui/QueryBoundary';
 import { StackScreen } from '@src/ui/Screen';
@@ -7,7 +7,7 @@ import { StackScreen } from '@src/ui/Screen';
 export function RecordFormScreen({ recordType, editTarget, query, children }) {
   function renderContent() {
     if (editTarget.isNew || editTarget.record) return children();
-    return <NotFoundState subject={capitalize(recordType)} />;
+    return <NotFoundState subject={capitalizeText(recordType)} />;
   }
 
   return (

@@ -1,4 +1,4 @@
-import { capitalize, joinDetails } from '@src/format/text';
+import { capitalizeText, joinDetails } from '@src/format/text';
 import { ListRow } from '@src/ui/ListRow';
 
 import { openRecord } from '../routes';
@@ -9,7 +9,7 @@ export function VehicleRow({ record: vehicle }) {
     <ListRow
       icon={vehicle.vehicleType}
       title={vehicle.name}
-      subtitle={joinDetails(vehicle.ownerName, capitalize(vehicle.vehicleType))}
+      subtitle={joinDetails(vehicle.ownerName, capitalizeText(vehicle.vehicleType))}
       hasChevron
       onPress={() => openRecord('vehicles', vehicle.id)}
     />

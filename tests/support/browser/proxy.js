@@ -16,7 +16,7 @@ export async function startProxy() {
   const connections = new Set();
   const stalledActions = [];
 
-  function forward(action) {
+  function forwardAction(action) {
     if (state.isStalled) stalledActions.push(action);
     else if (state.delayMs > 0) setTimeout(action, state.delayMs);
     else action();
@@ -39,12 +39,12 @@ export async function startProxy() {
 
     client.on('data', (chunk) => {
       if (state.dropPattern?.test(chunk.toString('latin1'))) connection.isDroppingResponses = true;
-      forward(() => upstream.write(chunk));
+      forwardAction(() => upstream.write(chunk));
     });
     upstream.on('data', (chunk) => {
-      if (!connection.isDroppingResponses) forward(() => client.write(chunk));
+      if (!connection.isDroppingResponses) forwardAction(() => client.write(chunk));
     });
-    upstream.on('end', () => forward(() => client.end()));
+    upstream.on('end', () => forwardAction(() => client.end()));
     upstream.on('error', destroy);
     client.on('error', destroy);
     client.on('close', destroy);

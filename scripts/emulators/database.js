@@ -7,7 +7,7 @@ import { adminFirestore } from './admin.js';
 import { getEmulatorOrigin } from './settings.js';
 import { areTriggersDisabled, runWithoutTriggers } from './triggers.js';
 
-const TIMESTAMP_FIELDS = ['createdAt', 'updatedAt', 'recordedAt'];
+export const TIMESTAMP_FIELDS = ['createdAt', 'updatedAt', 'recordedAt'];
 const BATCH_SIZE = 500;
 const HTTP_CONFLICT = 409;
 const LOCK_TIMEOUT_CODES = [HTTP_CONFLICT, GrpcStatus.ABORTED];

@@ -1,6 +1,7 @@
 import { FIXED_NOW } from '../../dev/seed/documents.js';
 import { setOffline, signIn } from '../../tests/support/browser/actions.js';
 import { closePages, createPage, getProxy } from '../../tests/support/browser/app.js';
+import { STATIC_PATH } from '../../tests/support/browser/index.js';
 import { loadRules } from '../emulators/database.js';
 import { scaleText, waitForStableText } from './pageScripts.js';
 import { invalidateSceneDocuments, loadSceneDocuments } from './sceneDatabase.js';
@@ -11,8 +12,6 @@ const QUIET_MS = 700;
 const THEME_QUIET_MS = 200;
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
 const SIGN_IN_PATH = '/sign-in';
-// A static file of the app's origin: storage can be set up on it without starting the app.
-const STATIC_PATH = '/logos/coulee-seed-co.svg';
 
 /** Rules that refuse reads of `collections`, or of all but the signed-in user's role. */
 function createDenyingRules(collections) {

@@ -6,10 +6,9 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { doc, serverTimestamp, setLogLevel, writeBatch } from 'firebase/firestore';
 
 import * as builders from './documents.js';
-import { LOOPBACK_HOST, PORTS } from './emulator/index.js';
+import { LOOPBACK_HOST, PORTS, TIMESTAMP_FIELDS } from './emulator/index.js';
 
 const RULES_PROJECT_ID = 'demo-drawbar-rules';
-const TIMESTAMP_FIELDS = ['createdAt', 'updatedAt', 'recordedAt'];
 
 /** By uid: the role in the token and the role in staffUsers. The viewer is not signed in. */
 const CALLERS = {

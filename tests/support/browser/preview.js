@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import serveHandler from 'serve-handler';
 
-import { getEmulatorOrigin, LOOPBACK_HOST, PORTS } from '../../../scripts/emulators/settings.js';
+import { LOOPBACK_HOST, PORTS, getEmulatorOrigin } from '../../../scripts/emulators/settings.js';
 import { EXPO_ENVIRONMENT } from '../../../scripts/expoEnvironment.js';
 import { runCommand } from '../../../scripts/runCommand.js';
 
@@ -12,6 +12,9 @@ const OUTPUT_DIRECTORY = path.resolve('build/web');
 
 export const PREVIEW_ORIGIN = new URL(process.env.PREVIEW_URL ?? getEmulatorOrigin('preview'))
   .origin;
+
+/** A static file: a page on it has the app's origin and storage, and does not run the app. */
+export const STATIC_PATH = '/logos/coulee-seed-co.svg';
 
 /**
  * Exports the dev entry for the web and serves it at `PREVIEW_ORIGIN`, unless PREVIEW_URL names a

@@ -66,6 +66,7 @@ describe('an edit', () => {
   beforeEach(() => seedDocuments(buildHookWrite({ revision: 2 })));
 
   test.each([
+    [1, false],
     [2, false],
     [3, true],
     [4, false],

@@ -9,6 +9,7 @@ import { watchConnection } from '../connection/watchConnection';
 import { LOADING_STATE } from './createOperationStore';
 import { createUploadQueue } from './createUploadQueue';
 import { uploadOperation } from './uploadOperation';
+import { yieldToUpload } from './yieldToUpload';
 
 const UploadQueueContext = createContext(null);
 
@@ -42,7 +43,10 @@ export function UploadQueueProvider({ uid, email, children }) {
     const queryKey = getQueryKey(uid);
     // The state must outlast the time in which no screen reads it.
     queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
-    const unsubscribe = queue.subscribe((state) => queryClient.setQueryData(queryKey, state));
+    const unsubscribe = queue.subscribe(async (state) => {
+      await yieldToUpload();
+      queryClient.setQueryData(queryKey, state);
+    });
     const stopWatching = watchConnection(queue.flush);
     queue.start();
     return () => {

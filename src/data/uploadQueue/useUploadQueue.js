@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { summarizeQueue } from './summarizeQueue';
 import { useUploadQueueState } from './UploadQueueProvider';
+import { yieldToUpload } from './yieldToUpload';
 
 /** The signed-in account's queued operations and problems, and the actions of its queue. */
 export function useUploadQueue() {
@@ -14,7 +15,7 @@ export function useUploadQueue() {
       queuedOperations,
       queuedCount: queuedOperations.length,
       problems,
-      enqueue,
+      enqueue: (drafts) => enqueue(drafts).then(yieldToUpload),
       retry,
       discard,
       resolveConflict,

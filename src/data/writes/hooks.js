@@ -31,11 +31,23 @@ function setHookAndRevision(transaction, firestore, operation) {
 }
 
 /**
- * Applies a 'saveHook' operation at most once, in one read and one commit. Resolves with
- * `{ outcome }`: 'applied' (now or earlier), 'notOwner', 'recordNotFound', or 'conflict' together
- * with `serverHook`.
+ * Writes revision 1 without reading first, which halves the round trips of almost every hook. It
+ * cannot overwrite one, because the rules accept revision 1 only where no hook exists. Resolves
+ * with whether they accepted it.
  */
-export function writeHook(firebase, operation, options) {
+async function createHook(firebase, operation, options) {
+  const setHook = async (transaction) =>
+    setHookAndRevision(transaction, firebase.firestore, operation);
+  try {
+    await runWriteTransaction(firebase, setHook, options);
+    return true;
+  } catch (error) {
+    if (error.code !== 'permission-denied') throw error;
+    return false;
+  }
+}
+
+function compareAndWriteHook(firebase, operation, options) {
   const { firestore } = firebase;
   const { operationId, uid, baseRevision, payload } = operation;
 
@@ -59,4 +71,14 @@ export function writeHook(firebase, operation, options) {
   }
 
   return runWriteTransaction(firebase, updateHook, options);
+}
+
+/**
+ * Applies a 'saveHook' operation at most once. Resolves with `{ outcome }`: 'applied' (now or
+ * earlier), 'notOwner', 'recordNotFound', or 'conflict' together with `serverHook`.
+ */
+export async function writeHook(firebase, operation, options) {
+  const isCreated =
+    operation.baseRevision === 0 && (await createHook(firebase, operation, options));
+  return isCreated ? { outcome: 'applied' } : compareAndWriteHook(firebase, operation, options);
 }

@@ -1,7 +1,7 @@
 import { FIXED_NOW } from '../../dev/seed/documents.js';
 import { setOffline, signIn } from '../../tests/support/browser/actions.js';
 import { closePages, createPage, getProxy } from '../../tests/support/browser/app.js';
-import { STATIC_PATH } from '../../tests/support/browser/index.js';
+import { STATIC_PATH } from '../../tests/support/browser/preview.js';
 import { loadRules } from '../emulators/database.js';
 import { scaleText, waitForStableText } from './pageScripts.js';
 import { invalidateSceneDocuments, loadSceneDocuments } from './sceneDatabase.js';

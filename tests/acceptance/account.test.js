@@ -1,4 +1,5 @@
 import {
+  getButton,
   getProxy,
   getReceivedDocumentPaths,
   getRequestedHosts,
@@ -8,12 +9,12 @@ import {
 } from '../support/browser/index.js';
 import { buildScoredClass } from '../support/documents.js';
 import {
+  PROJECT_ID,
+  TEST_LOGINS,
   createTestAccounts,
   getEmulatorOrigin,
-  PROJECT_ID,
   readCollection,
   resetDatabase,
-  TEST_LOGINS,
   waitUntil,
 } from '../support/emulator/index.js';
 
@@ -23,7 +24,7 @@ const TWO_HOURS_MS = 2 * 60 * 60 * 1000;
 async function submitSignIn(page, { email, password }) {
   await page.getByLabel('E-mail', { exact: true }).fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(page, 'Sign in').click();
 }
 
 async function openTeam(login) {
@@ -117,6 +118,6 @@ test("a promotion and a removal take effect on the colleague's phone at once", a
 
   await page.getByRole('button', { name: `${staff.email}, Scorekeeper` }).click();
   await page.getByRole('button', { name: 'Remove from team' }).click();
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await getButton(page, 'Remove').click();
   await waitForHeading(colleaguePage, 'No staff access');
 });

@@ -1,4 +1,4 @@
-import { getProxy, openApp, setOffline } from '../support/browser/index.js';
+import { getButton, getProxy, openApp, setOffline } from '../support/browser/index.js';
 import { FIXED_NOW, buildHook, buildScoredClass } from '../support/documents.js';
 import { resetDatabase, writeDocuments } from '../support/emulator/index.js';
 
@@ -7,8 +7,8 @@ const DETECTION_TIMEOUT_MS = 60000;
 
 const NEW_HOOK = buildHook({ entryId: 'event-pro-stock-2', distanceMilliFt: 312450 });
 
-const getFirstRow = (page) => page.getByRole('button', { name: /^Driver 1,.*287\.10 ft/ });
-const getNewHookRow = (page) => page.getByRole('button', { name: /^Driver 2,.*312\.45 ft/ });
+const getFirstRow = (page) => getButton(page, /^Driver 1,.*287\.10 ft/);
+const getNewHookRow = (page) => getButton(page, /^Driver 2,.*312\.45 ft/);
 const getReconnectingBar = (page) => page.getByText(/^Reconnecting… last update 8:3\d PM CDT$/);
 
 async function openLive() {

@@ -1,4 +1,4 @@
-import { openApp } from '../support/browser/index.js';
+import { getButton, openApp } from '../support/browser/index.js';
 import { FIXED_NOW, buildHook, buildScoredClass } from '../support/documents.js';
 import { resetDatabase, waitUntil, writeDocuments } from '../support/emulator/index.js';
 
@@ -6,7 +6,7 @@ const LONG_NAME = 'Maximiliana Featherstonehaugh-Vandenberg';
 const ENTRIES = [304.246, 'FP', 'DQ', [], { driver: LONG_NAME }, [], [], [], [], [], [], []];
 const NEW_HOOK = buildHook({ entryId: 'event-pro-stock-4', distanceMilliFt: 312450 });
 
-const getRow = (page, driver) => page.getByRole('button', { name: new RegExp(`^${driver},`) });
+const getRow = (page, driver) => getButton(page, new RegExp(`^${driver},`));
 const getTop = async (locator) => (await locator.boundingBox()).y;
 
 async function openLive(options) {
@@ -53,7 +53,7 @@ test('a new hook and a long name in the hero card move no row above them', async
 
   await writeDocuments(NEW_HOOK);
 
-  await page.getByRole('button', { name: /^Driver 4,.*312\.450 ft/ }).waitFor();
+  await getButton(page, /^Driver 4,.*312\.450 ft/).waitFor();
   expect(await getTop(getRow(page, 'Driver 4'))).toBe(initialTop);
 });
 
@@ -75,7 +75,7 @@ describe('a hook that moves a row up the leaderboard', () => {
       document.addEventListener('animationstart', () => (animationCount += 1));
     `);
     await writeDocuments(NEW_HOOK);
-    await page.getByRole('button', { name: /^Driver 4,.*312\.450 ft/ }).waitFor();
+    await getButton(page, /^Driver 4,.*312\.450 ft/).waitFor();
     await page.getByTestId('row-flash').waitFor({ state: 'detached' });
     return page.evaluate('animationCount');
   }

@@ -1,4 +1,11 @@
-import { getProxy, navigate, openApp, signIn } from '../support/browser/index.js';
+import {
+  getButton,
+  getInput,
+  getProxy,
+  navigate,
+  openApp,
+  signIn,
+} from '../support/browser/index.js';
 import { FIXED_NOW, buildScoredClass, buildSeason } from '../support/documents.js';
 import {
   TEST_LOGINS,
@@ -15,8 +22,6 @@ import {
   createEvent,
   createSeason,
   fillEventForm,
-  getButton,
-  getInput,
   saveForm,
 } from './steps/records.js';
 
@@ -47,7 +52,7 @@ test('Acceptance check 2: Create event', async () => {
   });
 
   const viewerPage = await openApp({ path: '/schedule', now: FIXED_NOW });
-  const row = viewerPage.getByRole('button', { name: /Badger Bluff Shootout/ });
+  const row = getButton(viewerPage, /Badger Bluff Shootout/);
 
   expect(await row.getAttribute('aria-label')).toContain('July 25');
   const rowText = await row.innerText();

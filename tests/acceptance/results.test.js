@@ -1,4 +1,4 @@
-import { openApp } from '../support/browser/index.js';
+import { getButton, openApp } from '../support/browser/index.js';
 import { buildScoredClass } from '../support/documents.js';
 import { resetDatabase, waitUntil } from '../support/emulator/index.js';
 
@@ -24,7 +24,7 @@ test('Acceptance check 8: Archive filter', async () => {
     }),
   });
   const page = await openApp({ path: '/results' });
-  await page.getByRole('button', { name: /^Cedar County Fair Pull/ }).click();
+  await getButton(page, /^Cedar County Fair Pull/).click();
   await waitUntil(async () => expect(await listRowLabels(page)).toHaveLength(3));
 
   await page.getByRole('tab', { name: 'Super Farm' }).click();

@@ -1,4 +1,4 @@
-import { openApp } from '../support/browser/index.js';
+import { getButton, openApp } from '../support/browser/index.js';
 import { buildCompetitor } from '../support/documents.js';
 import { resetDatabase, waitUntil } from '../support/emulator/index.js';
 
@@ -10,7 +10,7 @@ const DRIVERS = Array.from({ length: 20 }, (_, index) =>
 test('following a driver leaves the tapped row where it is', async () => {
   await resetDatabase(Object.assign({}, ...DRIVERS));
   const page = await openApp({ path: '/competitors' });
-  const nextRow = page.getByRole('button', { name: /^Pat Abel 13/ });
+  const nextRow = getButton(page, /^Pat Abel 13/);
   const { y: expectedY } = await nextRow.boundingBox();
 
   await page.getByRole('button', { name: 'Follow Pat Abel 12' }).click();

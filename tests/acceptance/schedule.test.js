@@ -1,4 +1,4 @@
-import { getOpenedUrls, openApp } from '../support/browser/index.js';
+import { getButton, getOpenedUrls, openApp } from '../support/browser/index.js';
 import { FIXED_NOW, buildEvent, buildSeason } from '../support/documents.js';
 import { resetDatabase, waitUntil } from '../support/emulator/index.js';
 
@@ -6,7 +6,7 @@ test('Acceptance check 9: Map and directions', async () => {
   await resetDatabase({ ...buildSeason(), ...buildEvent() });
   const page = await openApp({ path: '/schedule', now: FIXED_NOW });
 
-  await page.getByRole('button', { name: /^Cedar County Fair Pull/ }).click();
+  await getButton(page, /^Cedar County Fair Pull/).click();
   await page.getByLabel('Map of Cedar County Fairgrounds').waitFor();
   await page.getByRole('button', { name: 'Directions' }).click();
 
@@ -27,7 +27,7 @@ test('a phone in Los Angeles sees a January 1 event on its own date and in its o
     now: Date.parse('2026-12-31T21:30-08:00'),
   });
 
-  expect(await page.getByRole('button', { name: /^Cedar/ }).getAttribute('aria-label')).toMatch(
+  expect(await getButton(page, /^Cedar/).getAttribute('aria-label')).toMatch(
     /Today, Friday, January 1, 2027, .*Start 7:00 PM EST/,
   );
 });
@@ -44,7 +44,7 @@ test('a long season opens with the next event in view', async () => {
 
   const page = await openApp({ path: '/schedule', now: FIXED_NOW });
 
-  const row = page.getByRole('button', { name: /^Pull 39, Today/ });
+  const row = getButton(page, /^Pull 39, Today/);
   await waitUntil(async () => {
     const { y } = await row.boundingBox();
     expect(y).toBeGreaterThan(60);

@@ -1,4 +1,4 @@
-import { navigate, openApp, setOffline } from '../support/browser/index.js';
+import { getButton, navigate, openApp, setOffline } from '../support/browser/index.js';
 import { FIXED_NOW, buildScoredClass } from '../support/documents.js';
 import {
   TEST_LOGINS,
@@ -12,7 +12,6 @@ import {
   answerDialog,
   chooseClassAction,
   finalizeClass,
-  getButton,
   openScoring,
   saveHook,
   waitForDriver,

@@ -1,7 +1,7 @@
 import { buildSaveHook } from '@src/data/uploadQueue/operations';
 
 import { uploadDrafts } from '../../scripts/emulators/uploadDrafts.js';
-import { getReceivedDocumentPaths, openApp } from '../support/browser/index.js';
+import { getButton, getReceivedDocumentPaths, openApp } from '../support/browser/index.js';
 import { FIXED_NOW } from '../support/documents.js';
 import {
   TEST_LOGINS,
@@ -34,12 +34,12 @@ async function readPoints(row) {
 
 test('Acceptance check 7: Profile breakdown', async () => {
   const page = await openApp({ path: '/standings', now: FIXED_NOW });
-  const standingsRow = page.getByRole('button', { name: /Marcy Voss/ });
+  const standingsRow = getButton(page, /Marcy Voss/);
   const standingsTotal = await readPoints(standingsRow);
 
   await standingsRow.click();
-  const openerPoints = await readPoints(page.getByRole('button', { name: /^Spring Opener/ }));
-  const fairPoints = await readPoints(page.getByRole('button', { name: /^County Fair/ }));
+  const openerPoints = await readPoints(getButton(page, /^Spring Opener/));
+  const fairPoints = await readPoints(getButton(page, /^County Fair/));
 
   expect([openerPoints, fairPoints]).toEqual([22, 19]);
   expect(openerPoints + fairPoints).toBe(standingsTotal);
@@ -49,23 +49,23 @@ test('a corrected hook updates the open Standings tab', async () => {
   await createTestAccounts();
   const scorekeeper = await createClient(TEST_LOGINS.scorekeeper);
   const page = await openApp({ path: '/standings', now: FIXED_NOW });
-  await page.getByRole('button', { name: /^2nd, Dale Kuehl.*41 points/ }).waitFor();
+  await getButton(page, /^2nd, Dale Kuehl.*41 points/).waitFor();
 
   const entry = await readDocument('entries/event-1-pro-stock-2');
   const values = { distanceMilliFt: 320000 };
   await uploadDrafts(scorekeeper, [buildSaveHook({ entry, attempt: 1, values, baseRevision: 1 })]);
 
-  await page.getByRole('button', { name: /^1st, Dale Kuehl.*44 points/ }).waitFor();
+  await getButton(page, /^1st, Dale Kuehl.*44 points/).waitFor();
 });
 
 test('a profile reads no document of another season', async () => {
   const page = await openApp({ path: '/standings', now: FIXED_NOW });
-  const standingsRow = page.getByRole('button', { name: /Marcy Voss/ });
+  const standingsRow = getButton(page, /Marcy Voss/);
   await standingsRow.waitFor();
   const earlierPaths = await getReceivedDocumentPaths(page);
 
   await standingsRow.click();
-  await page.getByRole('button', { name: /^Spring Opener/ }).waitFor();
+  await getButton(page, /^Spring Opener/).waitFor();
 
   const paths = (await getReceivedDocumentPaths(page)).slice(earlierPaths.length);
   expect(paths.filter((path) => path.includes('2025'))).toEqual([]);

@@ -1,13 +1,16 @@
 import { LOOPBACK_HOST, PORTS, resetDatabase } from '../support/emulator/index.js';
-import { getOpenedUrls, getRequestedHosts, navigate, openApp } from '../support/browser/index.js';
+import {
+  getButton,
+  getOpenedUrls,
+  getRequestedHosts,
+  getTab,
+  navigate,
+  openApp,
+} from '../support/browser/index.js';
 import { PREVIEW_ORIGIN } from '../support/browser/preview.js';
 import { FIXED_NOW, buildScoredClass, buildSponsor } from '../support/documents.js';
 
 const SEASON_TABS = ['Live', 'Standings', 'Schedule', 'Results'];
-
-function getTab(page, name) {
-  return page.getByRole('tab', { name, exact: true });
-}
 
 test('Acceptance check 1: Empty app', async () => {
   await resetDatabase();
@@ -19,10 +22,10 @@ test('Acceptance check 1: Empty app', async () => {
     await page.getByRole('heading', { name: 'Season not set up yet' }).waitFor();
   }
   await getTab(page, 'More').click();
-  await page.getByRole('button', { name: /^Competitors/ }).click();
+  await getButton(page, /^Competitors/).click();
   await page.getByText('No competitors yet').waitFor();
   await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Sponsors/ }).click();
+  await getButton(page, /^Sponsors/).click();
   await page.getByText('No sponsors yet').waitFor();
 });
 
@@ -38,7 +41,7 @@ test('Acceptance check 12: Sponsors', async () => {
     ...buildSponsor({ id: 'c', name: 'Coulee Seed', tier: 'silver' }),
   });
   const page = await openApp({ path: '/sponsors' });
-  const cards = page.getByRole('button', { name: / sponsor$/ });
+  const cards = getButton(page, / sponsor$/);
   await cards.nth(2).waitFor();
 
   expect(await cards.evaluateAll((elements) => elements.map(({ ariaLabel }) => ariaLabel))).toEqual(

@@ -1,4 +1,4 @@
-import { navigate, openApp, signIn } from '../support/browser/index.js';
+import { getButton, navigate, openApp, signIn } from '../support/browser/index.js';
 import { FIXED_NOW } from '../support/documents.js';
 import {
   TEST_LOGINS,
@@ -8,7 +8,7 @@ import {
 } from '../support/emulator/index.js';
 import { fillInputs } from '../support/screens/controls.js';
 import { createClass, createCompetitor, createEvent, createSeason } from './steps/records.js';
-import { answerDialog, finalizeClass, getButton, saveHook } from './steps/scoring.js';
+import { answerDialog, finalizeClass, saveHook } from './steps/scoring.js';
 
 async function enterFromRoster(page, driverName) {
   await getButton(page, 'Add entries').click();

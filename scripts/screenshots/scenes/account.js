@@ -1,5 +1,6 @@
 import { buildStaffUser } from '../../../dev/seed/documents.js';
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
+import { getButton } from '../../../tests/support/browser/index.js';
 import { SEED_DOCUMENTS } from '../seedDocuments.js';
 
 const { scorekeeper, staff, noRole } = TEST_LOGINS;
@@ -38,7 +39,7 @@ export const scenes = [
   {
     name: 'team-colleague',
     ...TEAM,
-    steps: (page) => page.getByRole('button', { name: /^staff@/ }).click(),
+    steps: (page) => getButton(page, /^staff@/).click(),
   },
   { name: 'team-offline', ...TEAM, state: 'offline' },
 ];

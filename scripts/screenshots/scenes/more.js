@@ -1,4 +1,4 @@
-import { navigate } from '../../../tests/support/browser/index.js';
+import { getButton, navigate } from '../../../tests/support/browser/index.js';
 import { buildStateScenes } from '../buildStateScenes.js';
 
 async function followDrivers(page) {
@@ -18,7 +18,7 @@ export const scenes = [
   {
     name: 'about-license',
     path: '/about',
-    steps: (page) => page.getByRole('button', { name: /^@bugsnag/ }).click(),
+    steps: (page) => getButton(page, /^@bugsnag/).click(),
   },
   { name: 'page-not-found', path: '/no/such/page' },
 

@@ -1,6 +1,6 @@
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
-import { fillEventForm, getButton } from '../../../tests/acceptance/steps/records.js';
-import { setOffline } from '../../../tests/support/browser/index.js';
+import { fillEventForm } from '../../../tests/acceptance/steps/records.js';
+import { getButton, setOffline } from '../../../tests/support/browser/index.js';
 import { fillInputs } from '../../../tests/support/screens/controls.js';
 
 const SCHEDULED_EVENT_PATH = '/staff/events/2026-badger-bluff-shootout';
@@ -15,7 +15,7 @@ export const scenes = [
     name: 'records-season-copied',
     path: '/staff/seasons/new',
     async steps(page) {
-      await page.getByRole('button', { name: /^Copy from last season/ }).click();
+      await getButton(page, /^Copy from last season/).click();
       await fillInputs(page, { Name: '2027 Points Series' });
       await pressButtons(page, 'Add place', 'Save season');
     },

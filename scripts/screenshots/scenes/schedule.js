@@ -4,6 +4,7 @@ import {
   buildEventClass,
   buildSeason,
 } from '../../../dev/seed/documents.js';
+import { getButton } from '../../../tests/support/browser/index.js';
 import { buildStateScenes } from '../buildStateScenes.js';
 import { SEED_DOCUMENTS } from '../seedDocuments.js';
 
@@ -31,9 +32,9 @@ const LONG_NAME_DOCUMENTS = {
 };
 
 async function openEntryList(page) {
-  await page.getByRole('button', { name: /^Mod 4x4/ }).click();
+  await getButton(page, /^Mod 4x4/).click();
   await page.mouse.wheel(0, 420);
-  await page.getByRole('button', { name: /^Hook 3/ }).waitFor();
+  await getButton(page, /^Hook 3/).waitFor();
 }
 
 export const scenes = [

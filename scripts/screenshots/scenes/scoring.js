@@ -1,13 +1,12 @@
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
 import {
   chooseClassAction,
-  getButton,
   saveHook,
   typeDistance,
   waitForDriver,
   waitForUploadStatus,
 } from '../../../tests/acceptance/steps/scoring.js';
-import { setOffline } from '../../../tests/support/browser/index.js';
+import { getButton, setOffline } from '../../../tests/support/browser/index.js';
 import {
   FIXED_NOW,
   buildHook,

@@ -1,12 +1,5 @@
 /** Steps through the staff forms. Each `create…` starts and ends on Staff home. */
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getInput(page, label) {
-  return page.getByRole('textbox', { name: label, exact: true });
-}
+import { getButton, getInput } from '../../support/browser/index.js';
 
 /** Dates are typed as 2026-07-24 and times as 17:00. */
 export async function fillInputs(page, textByLabel) {
@@ -21,7 +14,7 @@ export async function saveForm(page, recordType) {
 }
 
 async function createFromList(page, { listTitle, recordType }, fillForm) {
-  await page.getByRole('button', { name: new RegExp(`^${listTitle}, `) }).click();
+  await getButton(page, new RegExp(`^${listTitle}, `)).click();
   await getButton(page, `New ${recordType}`).click();
   await fillForm();
   await saveForm(page, recordType);
@@ -31,7 +24,7 @@ async function createFromList(page, { listTitle, recordType }, fillForm) {
 
 /** Creates the first season, from the checklist. */
 export async function createSeason(page, { name, year }) {
-  await page.getByRole('button', { name: /^Create a season/ }).click();
+  await getButton(page, /^Create a season/).click();
   await fillInputs(page, { Name: name, Year: String(year) });
   await saveForm(page, 'season');
 }

@@ -1,8 +1,4 @@
-import { navigate, openApp, signIn } from '../../support/browser/index.js';
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: typeof name === 'string' });
-}
+import { getButton, navigate, openApp, signIn } from '../../support/browser/index.js';
 
 /** Signs `login` in on a new page and opens `path`. Other options go to `openApp`. */
 export async function openScoring(login, path, options) {

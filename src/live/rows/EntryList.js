@@ -5,7 +5,6 @@ import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 import { AnimatedRowGroup } from './AnimatedRow';
 import { EntryRow } from './EntryRow';
 import { describeEntryRows } from './describeEntryRows';
-import { useDeferredPositions } from './useDeferredPositions';
 import { useFlashingIds } from './useFlashingIds';
 
 /** The running order or the leaderboard of a class. */
@@ -20,7 +19,7 @@ export function EntryList({
 }) {
   const isTextLarge = useIsTextLarge();
   const decimalCount = season.distanceDecimalCount;
-  const latestRows = useMemo(
+  const rows = useMemo(
     () =>
       describeEntryRows(liveClass, {
         isLeaderboard,
@@ -31,8 +30,7 @@ export function EntryList({
       }),
     [liveClass, isLeaderboard, isIdle, favoriteIds, decimalCount, trackLengthFt],
   );
-  const rows = useDeferredPositions(latestRows);
-  const flashingIds = useFlashingIds(latestRows, isCurrent);
+  const flashingIds = useFlashingIds(rows, isCurrent);
 
   return (
     <AnimatedRowGroup>

@@ -12,7 +12,6 @@ import { useIsTextLarge } from '@src/ui/useIsTextLarge';
 import { AnimatedRow, AnimatedRowGroup } from './AnimatedRow';
 import { describePointsRows } from './describePointsRows';
 import { renderFigureSlots } from './figureSlots';
-import { useDeferredPositions } from './useDeferredPositions';
 import { useFlashingIds } from './useFlashingIds';
 
 const PointsRow = memo(function PointsRow({ isTextLarge, seasonId, ...row }) {
@@ -38,12 +37,11 @@ const PointsRow = memo(function PointsRow({ isTextLarge, seasonId, ...row }) {
 
 function PointsRows({ standings, event, season, liveClass, favoriteIds, isCurrent }) {
   const isTextLarge = useIsTextLarge();
-  const latestRows = useMemo(
+  const rows = useMemo(
     () => describePointsRows({ standings, season, event, liveClass, favoriteIds }),
     [standings, season, event, liveClass, favoriteIds],
   );
-  const rows = useDeferredPositions(latestRows);
-  const flashingIds = useFlashingIds(latestRows, isCurrent);
+  const flashingIds = useFlashingIds(rows, isCurrent);
 
   if (rows.length === 0) {
     return (

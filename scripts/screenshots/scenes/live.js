@@ -108,7 +108,13 @@ export const scenes = [
     documents: updateSeed({ [`events/${LIVE_EVENT_ID}`]: { status: 'scheduled' } }),
   },
   {
+    name: 'live-schedule-complete',
+    path: '/',
+    documents: updateSeed({ ...liveEventCancelled, ...scheduledEventsCancelled }),
+  },
+  {
     name: 'live-season-over',
+    now: Date.UTC(2027, 0, 15),
     path: '/',
     documents: updateSeed({ ...liveEventCancelled, ...scheduledEventsCancelled }),
   },

@@ -15,7 +15,8 @@ import { NoNextEventCard } from './NoNextEventCard';
 const CLOCK_INTERVAL_MS = 60000;
 
 function Overview({ season, scheduledEvents, latestEvent }) {
-  const nextEvent = findNextEvent(scheduledEvents, useNow(CLOCK_INTERVAL_MS));
+  const nowMs = useNow(CLOCK_INTERVAL_MS);
+  const nextEvent = findNextEvent(scheduledEvents, nowMs);
   if (!season) return <NoSeasonState icon="radio-outline" />;
 
   return (
@@ -26,7 +27,11 @@ function Overview({ season, scheduledEvents, latestEvent }) {
           <NextEventCard event={nextEvent} />
         </>
       ) : (
-        <NoNextEventCard season={season} isSeasonOver={latestEvent?.seasonId === season.id} />
+        <NoNextEventCard
+          season={season}
+          hasResults={latestEvent?.seasonId === season.id}
+          currentYear={new Date(nowMs).getFullYear()}
+        />
       )}
       {latestEvent && <LatestWinners event={latestEvent} />}
     </ScrollContent>

@@ -6,6 +6,7 @@ import { advanceTime, renderApp } from '../../../tests/support/screens/renderApp
 
 // The default event starts on July 18, 2026, at 7:00 PM CDT.
 const START_MS = Date.UTC(2026, 6, 19, 0, 0);
+const NEXT_YEAR_MS = Date.UTC(2027, 0, 15);
 const HOUR_MS = 3600000;
 
 const NEXT_EVENT = { ...buildSeason(), ...buildEvent() };
@@ -109,14 +110,20 @@ describe('the latest winners', () => {
 });
 
 describe('without a next event', () => {
-  test('a season with a final event is over', async () => {
+  test('a season that can still gain events is not called over', async () => {
     await renderLive(buildFinalEvent());
+
+    expect(screen.getByText('No more pulls scheduled')).toBeOnTheScreen();
+  });
+
+  test('a season is over once its year has ended', async () => {
+    await renderLive(buildFinalEvent(), NEXT_YEAR_MS);
 
     expect(screen.getByText('The season is over')).toBeOnTheScreen();
   });
 
   test('"See final standings" opens the standings', async () => {
-    const app = await renderLive(buildFinalEvent());
+    const app = await renderLive(buildFinalEvent(), NEXT_YEAR_MS);
 
     await pressControl('See final standings');
 

@@ -15,6 +15,14 @@ const SEASON_OVER = {
   path: '/standings',
 };
 
+const SCHEDULE_COMPLETE = {
+  icon: 'trophy',
+  title: 'No more pulls scheduled',
+  message: 'That’s the season so far. If another event is posted, its countdown starts here.',
+  buttonTitle: 'See the standings',
+  path: '/standings',
+};
+
 const NOTHING_SCHEDULED = {
   icon: 'calendar',
   title: 'No pulls coming up',
@@ -23,10 +31,14 @@ const NOTHING_SCHEDULED = {
   path: '/schedule',
 };
 
-export function NoNextEventCard({ season, isSeasonOver }) {
-  const { icon, title, message, buttonTitle, path } = isSeasonOver
-    ? SEASON_OVER
-    : NOTHING_SCHEDULED;
+/** Staff can add events until the season's year ends, so only then is the season over. */
+function getContent(season, hasResults, currentYear) {
+  if (!hasResults) return NOTHING_SCHEDULED;
+  return season.year < currentYear ? SEASON_OVER : SCHEDULE_COMPLETE;
+}
+
+export function NoNextEventCard({ season, hasResults, currentYear }) {
+  const { icon, title, message, buttonTitle, path } = getContent(season, hasResults, currentYear);
   return (
     <HeroCard style={styles.card}>
       <View style={styles.header}>

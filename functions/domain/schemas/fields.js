@@ -7,8 +7,13 @@ import { normalizeSpaces, parseInteger, parseWebUrl } from './parsers.js';
 const formatLimit = (limit) => limit.toLocaleString('en-US');
 const getLengthMessage = (maxLength) => `Use ${formatLimit(maxLength)} characters or fewer`;
 
+/** Counts UTF-16 code units, as firestore.rules does. zod's `max` counts code points. */
+function limitLength(schema, maxLength) {
+  return schema.refine((text) => text.length <= maxLength, getLengthMessage(maxLength));
+}
+
 export function createOptionalText(maxLength) {
-  return z.string().overwrite(normalizeSpaces).max(maxLength, getLengthMessage(maxLength));
+  return limitLength(z.string().overwrite(normalizeSpaces), maxLength);
 }
 
 export function createRequiredText(maxLength, emptyMessage) {
@@ -17,7 +22,7 @@ export function createRequiredText(maxLength, emptyMessage) {
 
 /** Optional text that keeps its line breaks. */
 export function createMultilineText(maxLength) {
-  return z.string().trim().max(maxLength, getLengthMessage(maxLength));
+  return limitLength(z.string().trim(), maxLength);
 }
 
 /**

@@ -213,6 +213,12 @@ describe('sponsorSchema', () => {
     });
   });
 
+  test('counts an emoji in a name as two characters, as the rules do', () => {
+    expect(getMessages(sponsorSchema, { ...input, name: '🚜'.repeat(41) })).toEqual({
+      name: 'Use 80 characters or fewer',
+    });
+  });
+
   test('counts the added scheme toward the length limit', () => {
     const website = 'example.com/'.padEnd(500, 'a');
     expect(getMessages(sponsorSchema, { ...input, website })).toEqual({

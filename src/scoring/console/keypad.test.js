@@ -90,6 +90,15 @@ describe('typing', () => {
     expect(listUploadedHooks()).toMatchObject([{ dqReason: 'No helmet' }]);
   });
 
+  test('a DQ reason that reaches the length limit says so', async () => {
+    await renderScoring();
+    await pressLastControl('Disqualified', 'switch');
+
+    fireEvent.changeText(screen.getByLabelText('Another reason'), '🚜'.repeat(60));
+
+    expect(screen.getByText(/^A reason holds 120 characters/)).toBeOnTheScreen();
+  });
+
   test('an unusual distance is saved after a confirmation', async () => {
     await renderScoring({ entries: [312.4, []] });
 

@@ -15,6 +15,7 @@ const COMMON_REASONS = [
   'Safety violation',
   'Jerked the sled',
 ];
+const LIMIT_MESSAGE = `A reason holds ${MAX_DQ_REASON_LENGTH} characters. Anything longer is left off.`;
 
 /** A common reason takes one tap. What is typed goes into the form at once, so closing keeps it. */
 export function DqReasonSheet({ form, dispatch, onClose }) {
@@ -46,6 +47,7 @@ export function DqReasonSheet({ form, dispatch, onClose }) {
         onChangeText={setReason}
         onSubmitEditing={onClose}
         maxLength={MAX_DQ_REASON_LENGTH}
+        hint={form.dqReason.length >= MAX_DQ_REASON_LENGTH ? LIMIT_MESSAGE : undefined}
         returnKeyType="done"
       />
       <Button title="Done" onPress={onClose} />

@@ -6,14 +6,15 @@ import { OptionSheet } from '@src/ui/OptionSheet';
 import { Sheet } from '@src/ui/Sheet';
 
 import { DriverPicker } from './DriverPicker';
+import { VehiclePicker } from './VehiclePicker';
 
 function createHookOption(entry, index) {
   return { value: index, label: `Hook ${index + 1}`, detail: `Now ${entry.driverName}` };
 }
 
-/** The actions on one entry, with the pickers that two of them lead to. */
+/** The actions on one entry, with the pickers that three of them lead to. */
 export function EntryMenu({ entry, entryClass, entryActions, onClose }) {
-  const { entries, hooks, competitors, vehicles } = entryClass;
+  const { pullClass, entries, hooks, competitors, vehicles } = entryClass;
   const [step, setStep] = useState('menu');
   const hasHooks = hooks.some((hook) => hook.entryId === entry.id);
 
@@ -48,6 +49,21 @@ export function EntryMenu({ entry, entryClass, entryActions, onClose }) {
     );
   }
 
+  if (step === 'vehicle') {
+    return (
+      <ModalScreen onRequestClose={onClose}>
+        <VehiclePicker
+          competitors={competitors}
+          vehicles={vehicles}
+          vehicleType={pullClass.vehicleType}
+          driverId={entry.competitorId}
+          onSelect={(vehicle) => closeAndRun(() => entryActions.changeVehicle(entry, vehicle))}
+          onBack={onClose}
+        />
+      </ModalScreen>
+    );
+  }
+
   const pickerActions = [
     entries.length > 1 && {
       icon: 'swap-vertical',
@@ -59,6 +75,12 @@ export function EntryMenu({ entry, entryClass, entryActions, onClose }) {
       title: 'Change driver',
       subtitle: `A substitute drives ${entry.vehicleName}`,
       onPress: () => setStep('driver'),
+    },
+    {
+      icon: pullClass.vehicleType,
+      title: 'Change vehicle',
+      subtitle: `${entry.driverName} drives another ${pullClass.vehicleType}`,
+      onPress: () => setStep('vehicle'),
     },
   ];
   const directActions = [

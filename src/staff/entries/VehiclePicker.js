@@ -22,7 +22,10 @@ function listVehicleItems({ competitors, vehicles, vehicleType, driverId }) {
     }));
 }
 
-/** Chooses anyone's vehicle of `vehicleType`, with the driver's own listed first. */
+/**
+ * Chooses anyone's vehicle of `vehicleType`, with the driver's own listed first. With `onCreate` it
+ * also offers a new one.
+ */
 export function VehiclePicker({
   competitors,
   vehicles,
@@ -62,7 +65,9 @@ export function VehiclePicker({
         message: `This class takes only ${vehicleType}s, and the roster has none.`,
       }}
       footer={
-        <Button title={`New ${vehicleType}`} icon="add" variant="secondary" onPress={onCreate} />
+        onCreate && (
+          <Button title={`New ${vehicleType}`} icon="add" variant="secondary" onPress={onCreate} />
+        )
       }
       onBack={onBack}
     />

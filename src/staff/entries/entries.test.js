@@ -227,6 +227,34 @@ describe('changing an entry', () => {
     ]);
   });
 
+  test('Change vehicle saves the new vehicle and its owner', async () => {
+    await renderEntries();
+    await pressControl(/^Marcy Voss/);
+    await pressControl(/^Change vehicle/);
+
+    await pressControl(/^Snow Plow/);
+
+    expect(getChanges()).toEqual([
+      {
+        entryId: 'marcy-entry',
+        vehicleId: 'plow',
+        vehicleName: 'Snow Plow',
+        vehicleOwnerId: 'ike',
+      },
+    ]);
+  });
+
+  test('changing to a vehicle that is already entered asks for confirmation', async () => {
+    await renderEntries();
+    await pressControl(/^Marcy Voss/);
+    await pressControl(/^Change vehicle/);
+
+    await pressControl('Green Streak, Dale Kuehl');
+
+    expect(screen.getByText('Enter Green Streak twice?')).toBeOnTheScreen();
+    expect(writeEntryChanges).not.toHaveBeenCalled();
+  });
+
   test('Remove deletes it on the server after a confirmation', async () => {
     await renderEntries();
     await pressControl(/^Dale Kuehl/);

@@ -5,6 +5,11 @@ export function getNextHookOrder(entries) {
   return Math.max(0, ...entries.map((entry) => entry.hookOrder)) + 1;
 }
 
+/** The fields of an entry that name its vehicle. The rules accept them only together. */
+export function buildVehicleFields(vehicle) {
+  return { vehicleId: vehicle.id, vehicleName: vehicle.name, vehicleOwnerId: vehicle.competitorId };
+}
+
 /** An entry document without its `ownerUid`. `competitor` need not own `vehicle`. */
 export function buildEntry({ id, event, pullClass, competitor, vehicle, hookOrder, exhibition }) {
   return {
@@ -13,9 +18,7 @@ export function buildEntry({ id, event, pullClass, competitor, vehicle, hookOrde
     classId: pullClass.id,
     competitorId: competitor.id,
     driverName: getFullName(competitor),
-    vehicleId: vehicle.id,
-    vehicleName: vehicle.name,
-    vehicleOwnerId: vehicle.competitorId,
+    ...buildVehicleFields(vehicle),
     hookOrder,
     exhibition,
     scratched: false,

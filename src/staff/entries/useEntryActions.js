@@ -7,7 +7,8 @@ import { useConfirm } from '@src/ui/ConfirmProvider';
 import { showErrorToast, showSuccessToast } from '@src/ui/toast';
 
 import { useServerAction } from '../form/useServerAction';
-import { buildOrderChanges, drawOrder, moveEntry } from './entryList';
+import { buildOrderChanges, buildVehicleFields, drawOrder, moveEntry } from './entryList';
+import { useConfirmRepeats } from './useConfirmRepeats';
 
 async function saveChanges(firebase, uid, changes) {
   const { outcome } = await writeEntryChanges(firebase, { uid, payload: { changes } });
@@ -25,6 +26,7 @@ async function takeOverAndWrite(firebase, { takeOverRequest, write }) {
 /** The changes to an entry list. Each one first offers to take over a colleague's entries. */
 export function useEntryActions({ event, pullClass, entries, hooks, uid }) {
   const confirm = useConfirm();
+  const confirmRepeats = useConfirmRepeats(entries);
   const staffUsers = useStaffUsers().data;
   const action = useServerAction(takeOverAndWrite);
 
@@ -73,6 +75,11 @@ export function useEntryActions({ event, pullClass, entries, hooks, uid }) {
 
     changeDriver: (entry, driver) =>
       updateEntry(entry, { competitorId: driver.id, driverName: getFullName(driver) }),
+
+    async changeVehicle(entry, vehicle) {
+      if (vehicle.id === entry.vehicleId) return;
+      if (await confirmRepeats([vehicle])) await updateEntry(entry, buildVehicleFields(vehicle));
+    },
 
     async drawRunningOrder() {
       const isConfirmed = await confirm({

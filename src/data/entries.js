@@ -15,6 +15,12 @@ export function useSeasonClassEntries(classId) {
   return useLiveQuery(source, { compare: compareByHookOrder });
 }
 
+/** Whether any entry holds `id` in `idField`. It is false while loading and without an `id`. */
+export function useHasEntries(idField, id) {
+  const source = id && { path: 'entries', filters: { [idField]: id }, limit: 1, isStaffOnly: true };
+  return useLiveQuery(source).data?.length > 0;
+}
+
 export function useEntriesOfEvents(eventIds) {
   return useLiveDocuments(eventIds.map((eventId) => ({ path: 'entries', filters: { eventId } })));
 }

@@ -4,7 +4,12 @@ import { Platform } from 'react-native';
 import { deleteRecord, setCurrentSeason } from '@src/data/callables';
 import { saveClass, saveCompetitor, saveSeason, saveVehicle } from '@src/data/writes/records';
 
-import { buildClass, buildEvent, buildSeason } from '../../tests/support/documents';
+import {
+  buildClass,
+  buildEvent,
+  buildScoredClass,
+  buildSeason,
+} from '../../tests/support/documents';
 import { fillInputs, pressControl } from '../../tests/support/screens/controls';
 import {
   ROSTER,
@@ -157,6 +162,21 @@ describe('class form', () => {
     expect(getLastDraft(saveClass).fields.sort).toBe(5);
   });
 
+  test('a name that the season already has gets a warning', async () => {
+    await renderStaffRoute('/staff/classes/new', { ...buildSeason(), ...buildClass() });
+
+    await fillInputs({ Name: 'pro stock ' });
+
+    expect(screen.getByText(/^This season already has Pro Stock/)).toBeOnTheScreen();
+  });
+
+  test('the vehicle type is read-only while the class has entries', async () => {
+    await renderStaffRoute('/staff/classes/pro-stock', buildScoredClass({ entries: [[]] }));
+
+    expect(screen.getByText('The type can’t change while it has entries.')).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Truck' })).toBeNull();
+  });
+
   test('the native picker chooses the season', async () => {
     const nextSeason = buildSeason({ id: 'next', year: 2027, isCurrent: false });
     await renderStaffRoute('/staff/classes/new', { ...buildSeason(), ...nextSeason });
@@ -201,6 +221,15 @@ describe('competitor form', () => {
 });
 
 describe('vehicle form', () => {
+  test('the vehicle type is read-only while the vehicle is entered', async () => {
+    const documents = buildScoredClass({ entries: [{ vehicle: 'Red Menace' }] });
+
+    await renderStaffRoute('/staff/vehicles/red-menace', documents);
+
+    expect(screen.getByText('The type can’t change while it has entries.')).toBeOnTheScreen();
+    expect(screen.queryByRole('tab', { name: 'Truck' })).toBeNull();
+  });
+
   test('the owner is found by search', async () => {
     await renderStaffRoute('/staff/vehicles/new', ROSTER);
     await fillInputs({ 'Search competitors': 'rosa', Name: 'La Bestia' });

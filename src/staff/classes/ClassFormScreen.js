@@ -1,5 +1,6 @@
 import { classSchema } from '@domain/schemas/classSchema';
 import { usePullClass, useSeasonClasses } from '@src/data/classes';
+import { useHasEntries } from '@src/data/entries';
 import { combineQueries } from '@src/data/live/useLiveQuery';
 import { saveClass } from '@src/data/writes/records';
 import { useSelectedSeason } from '@src/seasons/useSelectedSeason';
@@ -13,6 +14,7 @@ import { RecordForm } from '../form/RecordForm';
 import { RecordFormScreen } from '../form/RecordFormScreen';
 import { useEditedRecord, useRouteRecordId } from '../form/useEditedRecord';
 import { SeasonRequiredState } from '../seasons/SeasonRequiredState';
+import { DuplicateClassWarning } from './DuplicateClassWarning';
 
 function getClassValues({ seasonId, name = '', vehicleType = 'tractor', weightLimitLb, sort }) {
   return {
@@ -27,6 +29,7 @@ function getClassValues({ seasonId, name = '', vehicleType = 'tractor', weightLi
 function ClassForm({ editTarget, seasons, season }) {
   const pullClass = editTarget.record;
   const { data: classes = [] } = useSeasonClasses(editTarget.isNew && season.id);
+  const hasEntries = useHasEntries('classId', pullClass?.id);
   const values = getClassValues(pullClass ?? { seasonId: season.id, sort: getNextSort(classes) });
 
   return (
@@ -38,8 +41,9 @@ function ClassForm({ editTarget, seasons, season }) {
       save={saveClass}
     >
       <FormTextField name="name" label="Name" />
+      <DuplicateClassWarning />
       <SeasonField seasons={seasons} isLocked={!editTarget.isNew} />
-      <VehicleTypeField />
+      <VehicleTypeField hasEntries={hasEntries} />
       <FormTextField
         name="weightLimitLb"
         label="Weight limit (lb)"

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { compareByLastName } from '@domain/competitorNames';
 import { vehicleSchema } from '@domain/schemas/vehicleSchema';
 import { useCompetitors } from '@src/data/competitors';
+import { useHasEntries } from '@src/data/entries';
 import { combineQueries } from '@src/data/live/useLiveQuery';
 import { useVehicle } from '@src/data/vehicles';
 import { saveVehicle } from '@src/data/writes/records';
@@ -23,6 +24,7 @@ function getVehicleValues({ competitorId = '', name = '', vehicleType = 'tractor
 
 function VehicleForm({ editTarget, competitors }) {
   const vehicle = editTarget.record;
+  const hasEntries = useHasEntries('vehicleId', vehicle?.id);
   const { competitorId } = useLocalSearchParams();
   const linkedOwner = competitors.find(({ id }) => id === competitorId);
 
@@ -46,7 +48,7 @@ function VehicleForm({ editTarget, competitors }) {
     >
       <OwnerField competitors={competitors} isLocked={!editTarget.isNew} />
       <FormTextField name="name" label="Name" />
-      <VehicleTypeField />
+      <VehicleTypeField hasEntries={hasEntries} />
       {vehicle && <DeleteButton name={vehicle.name} message="It leaves its owner’s profile." />}
     </RecordForm>
   );

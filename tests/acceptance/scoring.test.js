@@ -140,3 +140,15 @@ test('a correction in a final class updates the standings', async () => {
 
   await getButton(page, /Driver 2,.* 22 points/).waitFor();
 });
+
+test('a viewer sees a typed DQ reason', async () => {
+  await setUpClass({ entries: [[], []] });
+  const [scorekeeper, viewer] = await Promise.all([openConsole(), openLive()]);
+
+  await scorekeeper.getByRole('switch', { name: 'Disqualified' }).click();
+  await scorekeeper.getByRole('textbox', { name: 'Another reason' }).fill('No helmet');
+  await getButton(scorekeeper, 'Done').click();
+  await getButton(scorekeeper, 'Save hook').click();
+
+  await getButton(viewer, /^Driver 1,.*Disqualified, No helmet/).waitFor();
+});

@@ -101,7 +101,8 @@ export const scenes = [
   defineScene('event-not-found', { path: '/staff/scoring/missing' }),
 
   defineConsoleScene('console-ready'),
-  defineConsoleScene('console-typed', {
+  defineConsoleScene('console-typed', { steps: (page) => typeDistance(page, '321.07') }),
+  defineConsoleScene('console-offline', {
     documents: buildDocuments(OPENING_RESULTS.slice(0, 3)),
     async steps(page) {
       await scoreOffline(page, 'Luis Muñoz', '312.45');
@@ -144,7 +145,7 @@ export const scenes = [
   }),
   defineConsoleScene('console-not-saved', { writesDocuments: true, steps: createProblems }),
   defineConsoleScene('console-loading', { state: 'loading' }),
-  defineConsoleScene('console-offline', { state: 'offline' }),
+  defineConsoleScene('console-offline-nothing-saved', { state: 'offline' }),
   defineConsoleScene('console-error', {
     state: 'error',
     documents: buildDocuments([], { status: 'pending' }),

@@ -1,7 +1,7 @@
 import { getFullName } from '@domain/competitorNames';
+import { useStaffName } from '@src/auth/useStaffName';
 import { deleteRecord, transferOwnership } from '@src/data/callables';
 import { getErrorMessage } from '@src/data/errorMessages';
-import { useStaffUsers } from '@src/data/staffUsers';
 import { writeEntryChanges } from '@src/data/writes/scoringEntries';
 import { useConfirm } from '@src/ui/ConfirmProvider';
 import { showErrorToast, showSuccessToast } from '@src/ui/toast';
@@ -27,7 +27,7 @@ async function takeOverAndWrite(firebase, { takeOverRequest, write }) {
 export function useEntryActions({ event, pullClass, entries, hooks, uid }) {
   const confirm = useConfirm();
   const confirmRepeats = useConfirmRepeats(entries);
-  const staffUsers = useStaffUsers().data;
+  const getStaffName = useStaffName();
   const action = useServerAction(takeOverAndWrite);
 
   async function runWrite(changedEntries, write, successMessage) {
@@ -48,9 +48,8 @@ export function useEntryActions({ event, pullClass, entries, hooks, uid }) {
   }
 
   function confirmTakeOver(ownerUid) {
-    const ownerEmail = staffUsers?.find(({ id }) => id === ownerUid)?.email;
     return confirm({
-      title: `Take over these entries from ${ownerEmail ?? 'a colleague'}?`,
+      title: `Take over these entries from ${getStaffName(ownerUid)}?`,
       message: `You can then edit all of ${pullClass.name}. They can take it back the same way.`,
       confirmTitle: 'Take over',
     });

@@ -1,25 +1,19 @@
 import { useMemo } from 'react';
 
-import { getFullName } from '@domain/competitorNames';
 import { compareByName } from '@src/data/comparators';
 import { Button } from '@src/ui/Button';
 import { ListRow } from '@src/ui/ListRow';
 
+import { addOwnerNames } from '../vehicles/addOwnerNames';
 import { PickerScreen } from './PickerScreen';
 
-const getSearchTexts = ({ vehicle, ownerName }) => [vehicle.name, ownerName];
+const getSearchTexts = (vehicle) => [vehicle.name, vehicle.ownerName];
 
-function listVehicleItems({ competitors, vehicles, vehicleType, driverId }) {
-  const namesById = new Map(competitors.map((owner) => [owner.id, getFullName(owner)]));
+function listVehicles({ competitors, vehicles, vehicleType, driverId }) {
   const isOwn = (vehicle) => Number(vehicle.competitorId === driverId);
-  return vehicles
+  return addOwnerNames(vehicles, competitors)
     .filter((vehicle) => vehicle.vehicleType === vehicleType)
-    .sort((a, b) => isOwn(b) - isOwn(a) || compareByName(a, b))
-    .map((vehicle) => ({
-      id: vehicle.id,
-      vehicle,
-      ownerName: namesById.get(vehicle.competitorId) ?? '',
-    }));
+    .sort((a, b) => isOwn(b) - isOwn(a) || compareByName(a, b));
 }
 
 /**
@@ -36,16 +30,16 @@ export function VehiclePicker({
   onBack,
 }) {
   const items = useMemo(
-    () => listVehicleItems({ competitors, vehicles, vehicleType, driverId }),
+    () => listVehicles({ competitors, vehicles, vehicleType, driverId }),
     [competitors, vehicles, vehicleType, driverId],
   );
 
-  function renderRow({ vehicle, ownerName }) {
+  function renderRow(vehicle) {
     return (
       <ListRow
         icon={vehicleType}
         title={vehicle.name}
-        subtitle={ownerName}
+        subtitle={vehicle.ownerName}
         hasChevron
         onPress={() => onSelect(vehicle)}
       />

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { getFullName } from '@domain/competitorNames';
 import { compareByName } from '@src/data/comparators';
 import { useCompetitors } from '@src/data/competitors';
 import { combineQueries } from '@src/data/live/useLiveQuery';
@@ -9,6 +8,7 @@ import { useVehicles } from '@src/data/vehicles';
 import { RecordListScreen } from '../list/RecordListScreen';
 import { openNewRecord } from '../routes';
 import { VehicleRow } from './VehicleRow';
+import { addOwnerNames } from './addOwnerNames';
 
 const EMPTY_STATE = {
   icon: 'tractor',
@@ -17,14 +17,6 @@ const EMPTY_STATE = {
 };
 
 const getSearchTexts = (vehicle) => [vehicle.name, vehicle.ownerName];
-
-function addOwnerNames(vehicles = [], competitors = []) {
-  const namesById = new Map(competitors.map((owner) => [owner.id, getFullName(owner)]));
-  return vehicles.map((vehicle) => ({
-    ...vehicle,
-    ownerName: namesById.get(vehicle.competitorId) ?? '',
-  }));
-}
 
 export function VehicleListScreen() {
   const vehiclesQuery = useVehicles({ compare: compareByName });

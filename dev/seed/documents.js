@@ -1,5 +1,8 @@
 // One builder per collection. Each returns a `{ [path]: data }` map whose defaults are valid and
 // refer to one another, so maps combine by spreading. Timestamps are epoch milliseconds.
+import { getHookId } from '@domain/hookId.js';
+import { DEFAULT_SEASON_OPTIONS } from '@domain/seasonOptions.js';
+
 import { TEST_LOGINS } from '../testLogins.js';
 
 const ownerUid = TEST_LOGINS.scorekeeper.uid;
@@ -13,12 +16,7 @@ export function buildSeason({ id = 'season', ...fields } = {}) {
     [`seasons/${id}`]: {
       year,
       name: `${year} Season`,
-      pointsTable: [20, 17, 15, 13, 11, 10, 9, 8, 7, 6],
-      showUpPoints: 2,
-      pointsBasis: 'driver',
-      countedEventLimit: null,
-      distanceDecimalCount: 2,
-      rainOutPoints: 0,
+      ...DEFAULT_SEASON_OPTIONS,
       isCurrent: true,
       pointsLocked: false,
       ownerUid,
@@ -136,7 +134,7 @@ export function buildEntry({ id = 'entry', competitorId = 'competitor', ...field
 
 /** The hook alone; `buildHookRevision` builds its log record. */
 export function buildHook({ entryId = 'entry', attempt = 1, revision = 1, ...fields } = {}) {
-  const hookId = `${entryId}_${attempt}`;
+  const hookId = getHookId(entryId, attempt);
   return {
     [`hooks/${hookId}`]: {
       entryId,
@@ -163,7 +161,7 @@ export function buildHookRevision(hookFields) {
   const [hook] = Object.values(buildHook(hookFields));
   const { operationId, ownerUid: hookOwnerUid, ...fields } = hook;
   return {
-    [`hookRevisions/${operationId}`]: { hookId: `${hook.entryId}_${hook.attempt}`, ...fields },
+    [`hookRevisions/${operationId}`]: { hookId: getHookId(hook.entryId, hook.attempt), ...fields },
   };
 }
 

@@ -1,3 +1,5 @@
+import { shuffleItems } from '@domain/collections.js';
+
 /** A seeded pseudo-random generator (Lehmer, modulus 2^31 - 1): equal seeds give equal values. */
 export function createRandom(seed) {
   const modulus = 2147483647;
@@ -9,12 +11,5 @@ export function createRandom(seed) {
     return state / modulus;
   }
 
-  function shuffleItems(items) {
-    return items
-      .map((item) => ({ item, key: getFraction() }))
-      .sort((first, second) => first.key - second.key)
-      .map(({ item }) => item);
-  }
-
-  return { getFraction, shuffleItems };
+  return { getFraction, shuffleItems: (items) => shuffleItems(items, getFraction) };
 }

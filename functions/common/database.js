@@ -8,7 +8,7 @@ const MAX_TRANSACTION_ATTEMPTS = 10;
 
 const firestore = getFirestore(adminApp);
 
-export function toDocument(snapshot) {
+export function convertSnapshot(snapshot) {
   return snapshot.exists ? { id: snapshot.id, ...snapshot.data() } : null;
 }
 
@@ -23,13 +23,13 @@ function buildQuery(path, filters) {
 function createReader(getSnapshot) {
   return {
     async getDocument(path) {
-      return toDocument(await getSnapshot(firestore.doc(path)));
+      return convertSnapshot(await getSnapshot(firestore.doc(path)));
     },
     /** `fields` limits what is downloaded; `[]` gives ids only. */
     async getDocuments(path, filters = {}, fields = null) {
       const query = buildQuery(path, filters);
       const snapshot = await getSnapshot(fields ? query.select(...fields) : query);
-      return snapshot.docs.map(toDocument);
+      return snapshot.docs.map(convertSnapshot);
     },
     async hasDocuments(path, filters) {
       const snapshot = await getSnapshot(buildQuery(path, filters).select().limit(1));

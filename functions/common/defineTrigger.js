@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 
-import { toDocument } from './database.js';
+import { convertSnapshot } from './database.js';
 
 /**
  * Triggers arrive at least once and in any order. `handleChange(before, after)` therefore uses its
@@ -10,7 +10,7 @@ import { toDocument } from './database.js';
  */
 function defineTrigger(onDocumentChange, collectionId, handleChange) {
   return onDocumentChange({ document: `${collectionId}/{id}`, retry: true }, ({ data }) =>
-    handleChange(toDocument(data.before), toDocument(data.after)),
+    handleChange(convertSnapshot(data.before), convertSnapshot(data.after)),
   );
 }
 

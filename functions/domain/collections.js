@@ -24,3 +24,16 @@ export function compareText(first = '', second = '') {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+/** `items` without `item` if it is among them, and otherwise with it at the end. */
+export function toggleItem(items, item) {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
+
+/** A copy of `items` in random order. `getFraction` returns a number in [0, 1). */
+export function shuffleItems(items, getFraction = Math.random) {
+  return items
+    .map((item) => ({ item, sortKey: getFraction() }))
+    .sort((first, second) => first.sortKey - second.sortKey)
+    .map(({ item }) => item);
+}

@@ -1,6 +1,6 @@
 import { MAX_DISTANCE_MILLI_FT } from './limits.js';
 
-const MILLI_FT_PER_FT = 1000;
+export const MILLI_FT_PER_FT = 1000;
 const MILLI_DIGIT_COUNT = 3;
 const DECIMAL_PATTERN = /^(-?)(\d*)(?:[.,](\d*))?$/;
 

@@ -7,7 +7,12 @@ export function compareHookOrder(firstEntry, secondEntry) {
   return firstEntry.hookOrder - secondEntry.hookOrder || compareText(firstEntry.id, secondEntry.id);
 }
 
-function toPull(hook) {
+/** A late entry goes last. */
+export function getNextHookOrder(entries) {
+  return Math.max(0, ...entries.map((entry) => entry.hookOrder)) + 1;
+}
+
+function convertToPull(hook) {
   return {
     attempt: hook.attempt,
     distanceMilliFt: hook.distanceMilliFt ?? null,
@@ -29,7 +34,7 @@ export function listContenders(entries, hooks) {
   return [...entries].sort(compareHookOrder).map((entry) => ({
     entry,
     pulls: (hooksByEntryId.get(entry.id) ?? [])
-      .map(toPull)
+      .map(convertToPull)
       .sort((first, second) => first.attempt - second.attempt),
   }));
 }

@@ -26,13 +26,13 @@ function compareTiers(first, second) {
  * @returns {{ kind: string, distanceMilliFt: number, contenders: object[] }[]} tiers, best first
  */
 export function splitIntoTiers(contenders, attempt) {
-  const classify = (contender) => classifyPull(findPull(contender, attempt));
+  const classifyContender = (contender) => classifyPull(findPull(contender, attempt));
   const groups = groupBy(contenders, (contender) => {
-    const { kind, distanceMilliFt } = classify(contender);
+    const { kind, distanceMilliFt } = classifyContender(contender);
     return `${kind}:${distanceMilliFt}`;
   });
   return [...groups.values()]
-    .map((group) => ({ ...classify(group[0]), contenders: group }))
+    .map((group) => ({ ...classifyContender(group[0]), contenders: group }))
     .sort(compareTiers);
 }
 

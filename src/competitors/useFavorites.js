@@ -1,11 +1,8 @@
 import { useCallback, useMemo } from 'react';
 
+import { toggleItem } from '@domain/collections';
 import { FAVORITES_PREFERENCE, usePreference } from '@src/data/preferences';
 import { showStorageErrorToast } from '@src/ui/toast';
-
-function toggleId(ids, id) {
-  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
-}
 
 /** The competitors that this phone follows, as a Set of ids. They never leave the phone. */
 export function useFavorites() {
@@ -13,7 +10,7 @@ export function useFavorites() {
   const favoriteIds = useMemo(() => new Set(value), [value]);
 
   const toggleFavorite = useCallback(
-    (competitorId) => update((ids) => toggleId(ids, competitorId)).catch(showStorageErrorToast),
+    (competitorId) => update((ids) => toggleItem(ids, competitorId)).catch(showStorageErrorToast),
     [update],
   );
 

@@ -1,18 +1,18 @@
+import { compareHookOrder } from '@domain/pulls';
+
 import { splitFilterValues } from './live/source';
 import { useLiveDocuments } from './live/useLiveDocuments';
 import { useLiveQuery } from './live/useLiveQuery';
 
-const compareByHookOrder = (a, b) => a.hookOrder - b.hookOrder;
-
 export function useEventEntries(eventId, options) {
   const source = eventId && { path: 'entries', filters: { eventId } };
-  return useLiveQuery(source, { ...options, compare: compareByHookOrder });
+  return useLiveQuery(source, { ...options, compare: compareHookOrder });
 }
 
 /** A class's entries at every event of its season. */
 export function useSeasonClassEntries(classId) {
   const source = { path: 'entries', filters: { classId }, isStaffOnly: true };
-  return useLiveQuery(source, { compare: compareByHookOrder });
+  return useLiveQuery(source, { compare: compareHookOrder });
 }
 
 /** Whether any entry holds `id` in `idField`. It is false while loading and without an `id`. */

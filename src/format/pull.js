@@ -1,3 +1,4 @@
+import { MILLI_FT_PER_FT } from '@domain/distance';
 import { MAIN_ATTEMPT } from '@domain/pulls';
 
 import { formatOrdinal } from './text';
@@ -5,7 +6,7 @@ import { formatOrdinal } from './text';
 /** 312450 is "312.45". A stored thousandth is always shown, so two distances never look tied. */
 export function formatDistance(distanceMilliFt, decimalCount) {
   const hasThousandths = distanceMilliFt % 10 !== 0;
-  return (distanceMilliFt / 1000).toFixed(hasThousandths ? 3 : decimalCount);
+  return (distanceMilliFt / MILLI_FT_PER_FT).toFixed(hasThousandths ? 3 : decimalCount);
 }
 
 /** 312450 is "312.45 ft". */

@@ -1,4 +1,4 @@
-const MILLI_FT_PER_FT = 1000;
+import { MILLI_FT_PER_FT } from '@domain/distance';
 
 const DEFAULT_LENGTH_FT = 350;
 const MIN_LENGTH_FT = 100;

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { groupBy } from '@domain/collections';
+import { groupBy, toggleItem } from '@domain/collections';
 import { isClassClosed } from '@domain/statusMoves';
 import { useFavorites } from '@src/competitors/useFavorites';
 import { EventNotice } from '@src/events/EventNotice';
@@ -43,9 +43,7 @@ export function EventDetailList({ event, prices, classesQuery, entries }) {
   );
 
   function toggleClass(classId) {
-    setExpandedClassIds((ids) =>
-      ids.includes(classId) ? ids.filter((id) => id !== classId) : [...ids, classId],
-    );
+    setExpandedClassIds((ids) => toggleItem(ids, classId));
   }
 
   function renderItem({ item, index }) {

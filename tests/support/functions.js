@@ -1,15 +1,16 @@
 import { getHookId } from '@domain/hookId';
+import { EMPTY_HOOK_VALUES } from '@domain/hookValues';
 import { writeHook } from '@src/data/writes/hooks';
 
 import { addDerivedDocuments, listDocuments } from './documents.js';
 import {
+  TEST_LOGINS,
   adminFirestore,
   createClient,
   createTestAccounts,
   readCollection,
   readDocument,
   resetDatabase,
-  TEST_LOGINS,
   waitUntil,
 } from './emulator/index.js';
 
@@ -40,13 +41,7 @@ export function updateDocument(path, fields) {
 
 /** Saves a measured main pull in the default event class, as the app does. */
 export function saveMainPull(client, { entryId, baseRevision, distanceMilliFt }) {
-  const values = {
-    distanceMilliFt,
-    fullPull: false,
-    disqualified: false,
-    dqReason: '',
-    voided: false,
-  };
+  const values = { ...EMPTY_HOOK_VALUES, distanceMilliFt };
   return writeHook(client, {
     operationId: 'operation',
     uid: client.auth.currentUser.uid,

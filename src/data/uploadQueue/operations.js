@@ -1,6 +1,5 @@
 import { getHookId } from '@domain/hookId';
-
-import { pickHookValues } from '../writes/hooks';
+import { EMPTY_HOOK_VALUES, pickHookValues } from '@domain/hookValues';
 
 /**
  * Builders of the drafts that `enqueue` takes. The queue adds `operationId`, `uid`, `status` and
@@ -18,14 +17,6 @@ function buildDraft(type, { eventId, classId = null }, fields = {}) {
     ...fields,
   };
 }
-
-const EMPTY_HOOK_VALUES = {
-  distanceMilliFt: null,
-  fullPull: false,
-  disqualified: false,
-  dqReason: '',
-  voided: false,
-};
 
 /**
  * Creates, edits or voids a hook. `values` replaces all entered fields, and an omitted one is

@@ -1,16 +1,11 @@
 import { doc, serverTimestamp } from 'firebase/firestore';
 
+import { HOOK_VALUE_FIELDS, pickHookValues } from '@domain/hookValues';
+
 import { runWriteTransaction } from './runWriteTransaction';
 
-const VALUE_FIELDS = ['distanceMilliFt', 'fullPull', 'disqualified', 'dqReason', 'voided'];
-
-/** The fields of a hook that a scorekeeper enters. */
-export function pickHookValues(hook) {
-  return Object.fromEntries(VALUE_FIELDS.map((field) => [field, hook[field]]));
-}
-
 function hasSameValues(hook, values) {
-  return VALUE_FIELDS.every((field) => hook[field] === values[field]);
+  return HOOK_VALUE_FIELDS.every((field) => hook[field] === values[field]);
 }
 
 function setHookAndRevision(transaction, firestore, operation) {

@@ -3,14 +3,13 @@
  * `{ hookChanges: [{ entry, attempt, values }], entryChanges: [{ entryId, hookOrder?, scratched? }] }`.
  * Either list may be left out.
  */
-import { compareHookOrder } from '@domain/pulls';
+import { pickHookValues } from '@domain/hookValues';
+import { compareHookOrder, getNextHookOrder } from '@domain/pulls';
 import {
   buildSaveHook,
   buildStartClass,
   buildUpdateEntries,
 } from '@src/data/uploadQueue/operations';
-import { pickHookValues } from '@src/data/writes/hooks';
-import { getNextHookOrder } from '@src/staff/entries/entryList';
 
 import { findHook, isCounted } from '../scoringClass';
 

@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
 
+import { EMPTY_HOOK_VALUES } from '@domain/hookValues';
 import { formatPull } from '@src/format/pull';
 import { announceOnIos } from '@src/ui/announceOnIos';
 import { useConfirm } from '@src/ui/ConfirmProvider';
@@ -17,11 +18,9 @@ import { getHookValues, hasUnsavedInput } from './hookForm';
 import { useClassChanges } from './useClassChanges';
 
 const DID_NOT_RETURN_VALUES = {
-  distanceMilliFt: null,
-  fullPull: false,
+  ...EMPTY_HOOK_VALUES,
   disqualified: true,
   dqReason: 'Did not return',
-  voided: false,
 };
 
 /** One function for each thing that a scorekeeper does to a class. Most take a pull. */

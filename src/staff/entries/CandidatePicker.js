@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { getFullName } from '@domain/competitorNames';
+import { getNextHookOrder } from '@domain/pulls';
 import { getErrorMessage } from '@src/data/errorMessages';
 import { createEntries } from '@src/data/writes/createEntries';
 import { formatCount, joinDetails, joinPhrases } from '@src/format/text';
@@ -14,7 +15,7 @@ import { ErrorNotice } from '@src/ui/Notice';
 import { useServerAction } from '../form/useServerAction';
 import { PickerScreen } from './PickerScreen';
 import { getCandidateSearchTexts } from './candidates';
-import { buildEntry, getNextHookOrder } from './entryList';
+import { buildEntry } from './entryList';
 import { useConfirmRepeats } from './useConfirmRepeats';
 
 /** The entry's id is chosen with the selection, so a retry cannot add it twice. */

@@ -1,9 +1,5 @@
+import { shuffleItems } from '@domain/collections';
 import { getFullName } from '@domain/competitorNames';
-
-/** A late entry goes last. */
-export function getNextHookOrder(entries) {
-  return Math.max(0, ...entries.map((entry) => entry.hookOrder)) + 1;
-}
 
 /** The fields of an entry that name its vehicle. The rules accept them only together. */
 export function buildVehicleFields(vehicle) {
@@ -47,10 +43,6 @@ export function moveEntry(entries, entry, targetIndex) {
 /** A random running order. Entries that have pulled stay first, in their order. */
 export function drawOrder(entries, pulledEntryIds) {
   const pulledEntries = entries.filter((entry) => pulledEntryIds.has(entry.id));
-  const drawnEntries = entries
-    .filter((entry) => !pulledEntryIds.has(entry.id))
-    .map((entry) => ({ entry, sortKey: Math.random() }))
-    .sort((a, b) => a.sortKey - b.sortKey)
-    .map(({ entry }) => entry);
+  const drawnEntries = shuffleItems(entries.filter((entry) => !pulledEntryIds.has(entry.id)));
   return [...pulledEntries, ...drawnEntries];
 }

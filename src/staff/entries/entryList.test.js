@@ -1,10 +1,6 @@
-import {
-  buildOrderChanges,
-  drawOrder,
-  findRepeatedVehicleNames,
-  getNextHookOrder,
-  moveEntry,
-} from './entryList';
+import { getNextHookOrder } from '@domain/pulls';
+
+import { buildOrderChanges, drawOrder, findRepeatedVehicleNames, moveEntry } from './entryList';
 
 const [a, b, c] = ['a', 'b', 'c'].map((id, index) => ({ id, hookOrder: index + 1, vehicleId: id }));
 

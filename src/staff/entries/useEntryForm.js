@@ -3,9 +3,10 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { getNextHookOrder } from '@domain/pulls';
 import { createEntrySchema } from '@domain/schemas/entrySchema';
 
-import { buildEntry, getNextHookOrder } from './entryList';
+import { buildEntry } from './entryList';
 
 const DEFAULT_VALUES = {
   newCompetitor: { firstName: '', lastName: '', hometown: '', active: true },

@@ -12,6 +12,7 @@ import {
   buildScoredClass,
   buildVehicle,
 } from '../../../tests/support/documents';
+import { pressControl } from '../../../tests/support/screens/controls';
 import { advanceTime, renderApp } from '../../../tests/support/screens/renderApp';
 
 jest.mock('@src/data/callables');
@@ -37,11 +38,6 @@ function renderEntries({
     login,
     documents: { ...buildScoredClass({ status: 'pending', entries }), ...roster, ...documents },
   });
-}
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(500);
 }
 
 async function openAddMenu(optionName) {

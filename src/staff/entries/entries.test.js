@@ -1,44 +1,16 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
-import { deleteRecord, transferOwnership } from '@src/data/callables';
 import { createEntries } from '@src/data/writes/createEntries';
 import { writeEntryChanges, writeWalkUpEntry } from '@src/data/writes/scoringEntries';
 
-import { TEST_LOGINS } from '../../../dev/testLogins';
-import {
-  buildClassEntries,
-  buildCompetitor,
-  buildEvent,
-  buildScoredClass,
-  buildVehicle,
-} from '../../../tests/support/documents';
+import { buildClassEntries, buildCompetitor, buildEvent } from '../../../tests/support/documents';
 import { pressControl } from '../../../tests/support/screens/controls';
-import { advanceTime, renderApp } from '../../../tests/support/screens/renderApp';
+import { renderEntries, roster } from '../../../tests/support/screens/entries';
+import { advanceTime } from '../../../tests/support/screens/renderApp';
 
 jest.mock('@src/data/callables');
 jest.mock('@src/data/writes/createEntries');
 jest.mock('@src/data/writes/scoringEntries');
-
-const MARCY = { id: 'marcy-entry', driver: 'Marcy Voss', vehicle: 'Red Menace' };
-const DALE = { id: 'dale-entry', driver: 'Dale Kuehl', vehicle: 'Green Streak' };
-
-const roster = {
-  ...buildCompetitor({ id: 'ike', firstName: 'Ike', lastName: 'de Boer' }),
-  ...buildVehicle({ id: 'courage', competitorId: 'ike', name: 'Dutch Courage' }),
-  ...buildVehicle({ id: 'plow', competitorId: 'ike', name: 'Snow Plow' }),
-  ...buildVehicle({ id: 'pickup', competitorId: 'ike', name: 'Old Blue', vehicleType: 'truck' }),
-};
-
-function renderEntries({
-  entries = [MARCY, DALE],
-  documents,
-  login = TEST_LOGINS.scorekeeper,
-} = {}) {
-  return renderApp('/staff/entries/event/pro-stock', {
-    login,
-    documents: { ...buildScoredClass({ status: 'pending', entries }), ...roster, ...documents },
-  });
-}
 
 async function openAddMenu(optionName) {
   await pressControl('Add entries');
@@ -56,7 +28,6 @@ async function typeNewDriver(firstName, lastName) {
 
 const getCreatedEntries = () => createEntries.mock.lastCall[1].entries;
 const getWalkUp = () => writeWalkUpEntry.mock.lastCall[1].payload;
-const getChanges = () => writeEntryChanges.mock.lastCall[1].payload.changes;
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -196,91 +167,6 @@ describe('adding one entry', () => {
       competitorId: 'sub',
       vehicleId: 'plow',
       vehicleOwnerId: 'ike',
-    });
-  });
-});
-
-describe('changing an entry', () => {
-  test('Scratch marks it', async () => {
-    await renderEntries();
-    await pressControl(/^Dale Kuehl/);
-
-    await pressControl('Scratch');
-
-    expect(getChanges()).toEqual([{ entryId: 'dale-entry', scratched: true }]);
-  });
-
-  test('moving it renumbers the order', async () => {
-    await renderEntries();
-    await pressControl(/^Dale Kuehl/);
-
-    await pressControl('Move to another hook');
-    await pressControl(/^Hook 1/, 'radio');
-
-    expect(getChanges()).toEqual([
-      { entryId: 'dale-entry', hookOrder: 1 },
-      { entryId: 'marcy-entry', hookOrder: 2 },
-    ]);
-  });
-
-  test('Change vehicle saves the new vehicle and its owner', async () => {
-    await renderEntries();
-    await pressControl(/^Marcy Voss/);
-    await pressControl(/^Change vehicle/);
-
-    await pressControl(/^Snow Plow/);
-
-    expect(getChanges()).toEqual([
-      {
-        entryId: 'marcy-entry',
-        vehicleId: 'plow',
-        vehicleName: 'Snow Plow',
-        vehicleOwnerId: 'ike',
-      },
-    ]);
-  });
-
-  test('changing to a vehicle that is already entered asks for confirmation', async () => {
-    await renderEntries();
-    await pressControl(/^Marcy Voss/);
-    await pressControl(/^Change vehicle/);
-
-    await pressControl('Green Streak, Dale Kuehl');
-
-    expect(screen.getByText('Enter Green Streak twice?')).toBeOnTheScreen();
-    expect(writeEntryChanges).not.toHaveBeenCalled();
-  });
-
-  test('Remove deletes it on the server after a confirmation', async () => {
-    await renderEntries();
-    await pressControl(/^Dale Kuehl/);
-
-    await pressControl('Remove entry');
-    await pressControl('Remove');
-
-    expect(deleteRecord.mock.lastCall[1]).toEqual({ recordType: 'entry', recordId: 'dale-entry' });
-  });
-
-  test('an entry with a hook offers no Remove', async () => {
-    await renderEntries({ entries: [{ ...DALE, pulls: [300] }] });
-
-    await pressControl(/^Dale Kuehl/);
-
-    expect(screen.getByText('Scratch')).toBeOnTheScreen();
-    expect(screen.queryByText('Remove entry')).toBeNull();
-  });
-
-  test('a colleague’s entries are taken over first', async () => {
-    await renderEntries({ login: TEST_LOGINS.staff });
-    await pressControl(/^Dale Kuehl/);
-    await pressControl('Scratch');
-
-    await pressControl('Take over');
-
-    expect(transferOwnership.mock.lastCall[1]).toEqual({
-      recordType: 'classEntries',
-      eventId: 'event',
-      classId: 'pro-stock',
     });
   });
 });

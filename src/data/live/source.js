@@ -28,7 +28,10 @@ export function getSourceKey({ path, filters, orderBy, limit }) {
   return JSON.stringify({ path, filters, orderBy, limit });
 }
 
-/** Ids also come from deep links. One with a slash would address a different collection. */
+/**
+ * Ids also come from deep links. One with a slash would address a different collection, and Firestore
+ * refuses ".." and "__name__". No stored id starts with a dot or an underscore.
+ */
 export function encodeId(id) {
-  return encodeURIComponent(id);
+  return encodeURIComponent(id).replace(/^[._]/, '%');
 }

@@ -15,13 +15,13 @@ import {
   resetDatabase,
   waitUntil,
 } from '../support/emulator/index.js';
-import { fillInputs } from '../support/screens/controls.js';
 import {
   createClass,
   createCompetitor,
   createEvent,
   createSeason,
   fillEventForm,
+  fillInputs,
   saveForm,
 } from './steps/records.js';
 

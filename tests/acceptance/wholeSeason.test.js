@@ -6,8 +6,13 @@ import {
   readCollection,
   resetDatabase,
 } from '../support/emulator/index.js';
-import { fillInputs } from '../support/screens/controls.js';
-import { createClass, createCompetitor, createEvent, createSeason } from './steps/records.js';
+import {
+  createClass,
+  createCompetitor,
+  createEvent,
+  createSeason,
+  fillInputs,
+} from './steps/records.js';
 import { answerDialog, finalizeClass, saveHook } from './steps/scoring.js';
 
 async function enterFromRoster(page, driverName) {

@@ -1,7 +1,6 @@
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
-import { fillEventForm } from '../../../tests/acceptance/steps/records.js';
+import { fillEventForm, fillInputs } from '../../../tests/acceptance/steps/records.js';
 import { getButton, setOffline } from '../../../tests/support/browser/index.js';
-import { fillInputs } from '../../../tests/support/screens/controls.js';
 
 const SCHEDULED_EVENT_PATH = '/staff/events/2026-badger-bluff-shootout';
 

@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '../../../dev/testLogins.js';
+import { fillInputs } from '../../../tests/acceptance/steps/records.js';
 import { saveHook } from '../../../tests/acceptance/steps/scoring.js';
 import { navigate, setOffline } from '../../../tests/support/browser/index.js';
 import {
@@ -7,7 +8,6 @@ import {
   buildScoredClass,
   buildSeason,
 } from '../../../tests/support/documents.js';
-import { fillInputs } from '../../../tests/support/screens/controls.js';
 
 const LIST_NAMES = ['seasons', 'classes', 'events', 'competitors', 'vehicles', 'sponsors'];
 

@@ -1,5 +1,6 @@
 import { LOOPBACK_HOST, PORTS, resetDatabase } from '../support/emulator/index.js';
 import {
+  PREVIEW_ORIGIN,
   getButton,
   getOpenedUrls,
   getRequestedHosts,
@@ -7,7 +8,6 @@ import {
   navigate,
   openApp,
 } from '../support/browser/index.js';
-import { PREVIEW_ORIGIN } from '../support/browser/preview.js';
 import { FIXED_NOW, buildScoredClass, buildSponsor } from '../support/documents.js';
 
 const SEASON_TABS = ['Live', 'Standings', 'Schedule', 'Results'];

@@ -8,7 +8,6 @@ import { pressControl } from '../../../tests/support/screens/controls';
 import { DALE, renderEntries } from '../../../tests/support/screens/entries';
 
 jest.mock('@src/data/callables');
-jest.mock('@src/data/writes/createEntries');
 jest.mock('@src/data/writes/scoringEntries');
 
 const getChanges = () => writeEntryChanges.mock.lastCall[1].payload.changes;

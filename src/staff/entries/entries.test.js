@@ -5,7 +5,7 @@ import { writeEntryChanges, writeWalkUpEntry } from '@src/data/writes/scoringEnt
 
 import { buildClassEntries, buildCompetitor, buildEvent } from '../../../tests/support/documents';
 import { pressControl } from '../../../tests/support/screens/controls';
-import { renderEntries, roster } from '../../../tests/support/screens/entries';
+import { renderEntries } from '../../../tests/support/screens/entries';
 import { advanceTime } from '../../../tests/support/screens/renderApp';
 
 jest.mock('@src/data/callables');

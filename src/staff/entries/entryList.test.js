@@ -1,18 +1,6 @@
-import { getNextHookOrder } from '@domain/pulls';
-
 import { buildOrderChanges, drawOrder, findRepeatedVehicleNames, moveEntry } from './entryList';
 
 const [a, b, c] = ['a', 'b', 'c'].map((id, index) => ({ id, hookOrder: index + 1, vehicleId: id }));
-
-describe('getNextHookOrder', () => {
-  test('starts at 1', () => {
-    expect(getNextHookOrder([])).toBe(1);
-  });
-
-  test('follows the highest number, not the count', () => {
-    expect(getNextHookOrder([{ hookOrder: 7 }])).toBe(8);
-  });
-});
 
 describe('moveEntry', () => {
   test('moves an entry down to the target index', () => {

@@ -5,7 +5,7 @@ import { renderApp } from './renderApp';
 const MARCY = { id: 'marcy-entry', driver: 'Marcy Voss', vehicle: 'Red Menace' };
 export const DALE = { id: 'dale-entry', driver: 'Dale Kuehl', vehicle: 'Green Streak' };
 
-export const roster = {
+export const ROSTER = {
   ...buildCompetitor({ id: 'ike', firstName: 'Ike', lastName: 'de Boer' }),
   ...buildVehicle({ id: 'courage', competitorId: 'ike', name: 'Dutch Courage' }),
   ...buildVehicle({ id: 'plow', competitorId: 'ike', name: 'Snow Plow' }),
@@ -19,6 +19,6 @@ export function renderEntries({
 } = {}) {
   return renderApp('/staff/entries/event/pro-stock', {
     login,
-    documents: { ...buildScoredClass({ status: 'pending', entries }), ...roster, ...documents },
+    documents: { ...buildScoredClass({ status: 'pending', entries }), ...ROSTER, ...documents },
   });
 }

@@ -5,7 +5,7 @@ import { renderApp } from './renderApp';
 const MARCY = { id: 'marcy-entry', driver: 'Marcy Voss', vehicle: 'Red Menace' };
 export const DALE = { id: 'dale-entry', driver: 'Dale Kuehl', vehicle: 'Green Streak' };
 
-export const ROSTER = {
+const ROSTER = {
   ...buildCompetitor({ id: 'ike', firstName: 'Ike', lastName: 'de Boer' }),
   ...buildVehicle({ id: 'courage', competitorId: 'ike', name: 'Dutch Courage' }),
   ...buildVehicle({ id: 'plow', competitorId: 'ike', name: 'Snow Plow' }),

@@ -20,7 +20,7 @@ import { useEntryActions } from './useEntryActions';
 import { useEntryClass } from './useEntryClass';
 
 function ClassEntries({ entryClass }) {
-  const { event, pullClass, entries } = entryClass;
+  const { event, pullClass, entries, pulledEntryIds } = entryClass;
   const entryActions = useEntryActions(entryClass);
   const addMenu = useDisclosure();
   const [selectedEntryId, setSelectedEntryId] = useState(null);
@@ -32,6 +32,7 @@ function ClassEntries({ entryClass }) {
         <EntryRow
           entry={item}
           hookNumber={index + 1}
+          hasPulled={pulledEntryIds.has(item.id)}
           disabled={entryActions.isPending}
           onPress={() => setSelectedEntryId(item.id)}
         />

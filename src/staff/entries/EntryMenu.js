@@ -14,9 +14,11 @@ function createHookOption(entry, index) {
 
 /** The actions on one entry, with the pickers that three of them lead to. */
 export function EntryMenu({ entry, entryClass, entryActions, onClose }) {
-  const { pullClass, entries, hooks, competitors, vehicles } = entryClass;
+  const { pullClass, entries, hooks, pulledEntryIds, competitors, vehicles } = entryClass;
   const [step, setStep] = useState('menu');
   const hasHooks = hooks.some((hook) => hook.entryId === entry.id);
+  // A hook counts even on a scratched entry, so a scratch after the pull would change nothing.
+  const canToggleScratch = entry.scratched || !pulledEntryIds.has(entry.id);
 
   function closeAndRun(runAction) {
     onClose();
@@ -84,7 +86,7 @@ export function EntryMenu({ entry, entryClass, entryActions, onClose }) {
     },
   ];
   const directActions = [
-    {
+    canToggleScratch && {
       icon: entry.scratched ? 'arrow-undo-outline' : 'remove-circle-outline',
       title: entry.scratched ? 'Undo scratch' : 'Scratch',
       onPress: () => entryActions.updateEntry(entry, { scratched: !entry.scratched }),
@@ -92,6 +94,7 @@ export function EntryMenu({ entry, entryClass, entryActions, onClose }) {
     {
       icon: entry.exhibition ? 'trophy-outline' : 'eye-outline',
       title: entry.exhibition ? 'Pull for points' : 'Make it an exhibition',
+      subtitle: entry.exhibition ? undefined : 'Takes no position or points',
       onPress: () => entryActions.updateEntry(entry, { exhibition: !entry.exhibition }),
     },
     !hasHooks && {

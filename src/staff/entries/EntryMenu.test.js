@@ -83,8 +83,25 @@ describe('changing an entry', () => {
 
     await pressControl(/^Dale Kuehl/);
 
-    expect(screen.getByText('Scratch')).toBeOnTheScreen();
+    expect(screen.getByText('Change driver')).toBeOnTheScreen();
     expect(screen.queryByText('Remove entry')).toBeNull();
+  });
+
+  test('an entry that has pulled offers no Scratch', async () => {
+    await renderEntries({ entries: [{ ...DALE, pulls: [300] }] });
+
+    await pressControl(/^Dale Kuehl/);
+
+    expect(screen.getByText('Change driver')).toBeOnTheScreen();
+    expect(screen.queryByText('Scratch')).toBeNull();
+  });
+
+  test('a scratched entry whose hook counts is not marked Scratched', async () => {
+    await renderEntries({ entries: [{ ...DALE, scratched: true, pulls: [300] }] });
+
+    expect(
+      screen.getByRole('button', { name: 'Dale Kuehl, Green Streak, hook 1' }),
+    ).toBeOnTheScreen();
   });
 
   test('a colleague’s entries are taken over first', async () => {

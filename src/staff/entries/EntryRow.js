@@ -7,12 +7,14 @@ import { ListRow } from '@src/ui/ListRow';
 import { getEntryBadge } from '@src/ui/StatusBadge';
 import { Text } from '@src/ui/Text';
 
-export function EntryRow({ entry, hookNumber, ...props }) {
-  const badge = getEntryBadge(entry);
+/** An entry that has pulled is ranked, so it does not show as scratched. */
+export function EntryRow({ entry, hookNumber, hasPulled, ...props }) {
+  const isScratched = entry.scratched && !hasPulled;
+  const badge = getEntryBadge({ ...entry, scratched: isScratched });
   return (
     <ListRow
       title={entry.driverName}
-      titleColor={entry.scratched ? 'secondaryText' : 'text'}
+      titleColor={isScratched ? 'secondaryText' : 'text'}
       subtitle={entry.vehicleName}
       label={joinPhrases(entry.driverName, entry.vehicleName, `hook ${hookNumber}`, badge?.label)}
       leading={

@@ -24,7 +24,7 @@ async function takeOverAndWrite(firebase, { takeOverRequest, write }) {
 }
 
 /** The changes to an entry list. Each one first offers to take over a colleague's entries. */
-export function useEntryActions({ event, pullClass, entries, hooks, uid }) {
+export function useEntryActions({ event, pullClass, entries, pulledEntryIds, uid }) {
   const confirm = useConfirm();
   const confirmRepeats = useConfirmRepeats(entries);
   const getStaffName = useStaffName();
@@ -86,9 +86,6 @@ export function useEntryActions({ event, pullClass, entries, hooks, uid }) {
         message: 'It replaces the current order. Anyone who has already pulled stays at the top.',
         confirmTitle: 'Draw',
       });
-      const pulledEntryIds = new Set(
-        hooks.filter((hook) => !hook.voided).map((hook) => hook.entryId),
-      );
       if (isConfirmed) await saveOrder(drawOrder(entries, pulledEntryIds), 'Order drawn');
     },
 

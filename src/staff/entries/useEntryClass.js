@@ -29,6 +29,10 @@ export function useEventEntryLists(eventId) {
   };
 }
 
+function getPulledEntryIds(hooks) {
+  return new Set(hooks.filter((hook) => !hook.voided).map((hook) => hook.entryId));
+}
+
 /** All that editing one class's entries needs. `entryClass` is undefined if the event lacks the class. */
 export function useEntryClass(eventId, classId) {
   const { user } = useSession();
@@ -45,6 +49,7 @@ export function useEntryClass(eventId, classId) {
       event,
       uid: user.uid,
       hooks: hooksQuery.data,
+      pulledEntryIds: getPulledEntryIds(hooksQuery.data ?? []),
       competitors: competitorsQuery.data,
       vehicles: vehiclesQuery.data,
     },

@@ -12,6 +12,12 @@ import { RecentPulls } from './RecentPulls';
 // Window heights in points.
 const MIN_REGULAR_HEIGHT = 760;
 const MIN_TWO_ROW_HEIGHT = 660;
+const MIN_THREE_ROW_HEIGHT = 900;
+
+function getRecentRowCount(height) {
+  if (height >= MIN_THREE_ROW_HEIGHT) return 3;
+  return height >= MIN_TWO_ROW_HEIGHT ? 2 : 1;
+}
 
 /** The console while there is a pull to score. The keypad stays put, and the rest scrolls. */
 export function ScoringPanel({ scoringClass, activePull, form, dispatch, actions, openSheet }) {
@@ -48,7 +54,7 @@ export function ScoringPanel({ scoringClass, activePull, form, dispatch, actions
         )}
         <RecentPulls
           scoringClass={scoringClass}
-          rowCount={height < MIN_TWO_ROW_HEIGHT ? 1 : 2}
+          rowCount={getRecentRowCount(height)}
           actions={actions}
           onShowAll={() => openSheet('entries')}
           onSelect={(selectedPull) => openSheet('pull', selectedPull)}

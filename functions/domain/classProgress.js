@@ -49,7 +49,6 @@ export function getClassProgress(entries, hooks) {
     isComplete: queue.length === 0,
     queue,
     nowPulling: queue[0] ?? null,
-    onDeck: queue[1] ?? null,
     pulledCount: pulledRows.length,
     totalCount: pulledRows.length + queue.length,
     roundPulls: pulledRows.map((row) => getRoundPull(row, attempt)),
@@ -61,14 +60,4 @@ export function getClassProgress(entries, hooks) {
 export function countHooksUntil(progress, entryId) {
   const index = progress.queue.findIndex((entry) => entry.id === entryId);
   return index === -1 ? null : index;
-}
-
-/** The attempt of the next hook of `entryId`: its main pull, its tie's pull-off, or null. */
-export function getNextAttempt(progress, entryId) {
-  const row = progress.ranking.find((candidate) => candidate.entryId === entryId);
-  if (row === undefined) return null;
-  if (findPull(row, MAIN_ATTEMPT) === null) return MAIN_ATTEMPT;
-
-  const tie = progress.ties.find(({ queue }) => queue.includes(row.entry));
-  return tie?.attempt ?? null;
 }

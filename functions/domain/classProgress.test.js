@@ -1,5 +1,5 @@
 import { buildClass } from '../../tests/support/domain/builders.js';
-import { countHooksUntil, getClassProgress, getNextAttempt } from './classProgress.js';
+import { countHooksUntil, getClassProgress } from './classProgress.js';
 
 function getProgress(notation, entryFields) {
   const { entries, hooks } = buildClass(notation, entryFields);
@@ -11,7 +11,6 @@ describe('getClassProgress', () => {
     expect(getProgress('-, 300, -, -', { d: { hookOrder: 0 } })).toMatchObject({
       attempt: 1,
       nowPulling: { id: 'd' },
-      onDeck: { id: 'a' },
     });
   });
 
@@ -101,19 +100,5 @@ describe('countHooksUntil', () => {
 
   test('returns null for an entry that has pulled', () => {
     expect(countHooksUntil(getProgress('300, -'), 'a')).toBeNull();
-  });
-});
-
-describe('getNextAttempt', () => {
-  const progress = getProgress('FP/FP, FP/FP, 280, 280, 250, -');
-
-  test.each([
-    ['the main pull of an entry yet to pull', 'f', 1],
-    ['the second round of a measured tie', 'c', 2],
-    ['the third round of pull-off full pulls', 'a', 3],
-    ['null for a settled entry', 'e', null],
-    ['null for an unknown entry', 'z', null],
-  ])('returns %s', (_rule, entryId, expected) => {
-    expect(getNextAttempt(progress, entryId)).toBe(expected);
   });
 });

@@ -63,6 +63,8 @@ function createPhoneProject(platform) {
 export default {
   // The first test of a file also pays for transforming the app or starting a function.
   testTimeout: 120000,
+  // Each screen test file leaves its copy of the app in memory, so one worker cannot run them all.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('domain', ['functions/domain', 'dev/seed', 'benchmarks/support', 'scripts']),
     createPhoneProject('ios'),

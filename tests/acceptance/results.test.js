@@ -48,7 +48,8 @@ test('a distance with three decimals fits on one line at 320 wide', async () => 
     viewport: { width: 320, height: 640 },
   });
 
-  const { x, width, height } = await page.getByText('304.246', { exact: true }).boundingBox();
+  const row = getButton(page, /22 points$/);
+  const { x, width, height } = await row.getByText('304.246', { exact: true }).boundingBox();
   expect(x + width).toBeLessThan(304);
   expect(height).toBeLessThan(40);
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '@src/theme/ThemeProvider';
@@ -7,7 +8,7 @@ import { radii, spacing } from '@src/theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Badge({ label, tone = 'neutral', icon, style }) {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon, style }) {
   const { colors } = useTheme();
   const { text, fill } = TONES[tone];
   return (
@@ -18,7 +19,7 @@ export function Badge({ label, tone = 'neutral', icon, style }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
 
 /** The number at the end of a row, with an optional note under it. */
-export function Figure({ value, note, color }) {
+export const Figure = memo(function Figure({ value, note, color }) {
   return (
     <View style={styles.figure}>
       <Text variant="figure" color={color}>
@@ -16,7 +17,7 @@ export function Figure({ value, note, color }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: { alignItems: 'flex-end', maxWidth: '45%' },

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { useTheme } from '@src/theme/ThemeProvider';
 
@@ -7,10 +8,10 @@ import { useTheme } from '@src/theme/ThemeProvider';
 const VEHICLE_GLYPHS = { tractor: 'tractor', truck: 'car-pickup' };
 
 /** `name` is an Ionicons glyph or a vehicle type. Icons are decoration: a label says what they mean. */
-export function Icon({ name, size = 20, color = 'text' }) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }) {
   const { colors } = useTheme();
   const Family = name in VEHICLE_GLYPHS ? MaterialCommunityIcons : Ionicons;
   return (
     <Family name={VEHICLE_GLYPHS[name] ?? name} size={size} color={colors[color]} aria-hidden />
   );
-}
+});

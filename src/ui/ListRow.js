@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { joinPhrases } from '@src/format/text';
@@ -6,6 +7,26 @@ import { MIN_ROW_HEIGHT, spacing } from '@src/theme/metrics';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+// A new leader changes every row's position, and none of their names.
+const RowBody = memo(function RowBody({ title, titleColor, subtitle, isStarred, footer }) {
+  return (
+    <View style={styles.body}>
+      <View style={styles.titleLine}>
+        <Text variant="name" color={titleColor} style={styles.title}>
+          {title}
+        </Text>
+        {isStarred && <Icon name="star" size={14} color="star" />}
+      </View>
+      {Boolean(subtitle) && (
+        <Text variant="secondary" color="secondaryText">
+          {subtitle}
+        </Text>
+      )}
+      {footer}
+    </View>
+  );
+});
 
 /**
  * The row of every list: `leading` (or an accent `icon`), the title over its subtitle and `footer`,
@@ -32,20 +53,13 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} size={22} color="accent" />}
       {leading}
-      <View style={styles.body}>
-        <View style={styles.titleLine}>
-          <Text variant="name" color={titleColor} style={styles.title}>
-            {title}
-          </Text>
-          {isStarred && <Icon name="star" size={14} color="star" />}
-        </View>
-        {Boolean(subtitle) && (
-          <Text variant="secondary" color="secondaryText">
-            {subtitle}
-          </Text>
-        )}
-        {footer}
-      </View>
+      <RowBody
+        title={title}
+        titleColor={titleColor}
+        subtitle={subtitle}
+        isStarred={isStarred}
+        footer={footer}
+      />
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={18} color="secondaryText" />}
     </>

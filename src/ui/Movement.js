@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
@@ -10,7 +11,7 @@ export function describeMovement(movement) {
 }
 
 /** Ranks gained (positive) or lost (negative). */
-export function Movement({ movement }) {
+export const Movement = memo(function Movement({ movement }) {
   const color = movement > 0 ? 'success' : 'accent';
   return (
     <View style={styles.movement}>
@@ -28,7 +29,7 @@ export function Movement({ movement }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   movement: { minWidth: 22, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },

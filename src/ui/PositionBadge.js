@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatShortPosition } from '@src/format/pull';
@@ -12,7 +13,7 @@ export const POSITION_BADGE_SIZE = 32;
 const MEDAL_COLORS = { 1: 'first', 2: 'second', 3: 'third' };
 
 /** A position or rank in a circle: "3", "T1" when shared, and a dash for none. */
-export function PositionBadge({ position, isShared }) {
+export const PositionBadge = memo(function PositionBadge({ position, isShared }) {
   const { colors } = useTheme();
   const medalColor = MEDAL_COLORS[position];
   return (
@@ -22,7 +23,7 @@ export function PositionBadge({ position, isShared }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,17 +1,36 @@
-import { Text as NativeText } from 'react-native';
+import { memo } from 'react';
+import { Text as NativeText, StyleSheet } from 'react-native';
 
-import { useTheme } from '@src/theme/ThemeProvider';
+import { createThemedStyles } from '@src/theme/ThemeProvider';
 import { TEXT_VARIANTS } from '@src/theme/typography';
 
 /** `variant` names one of TEXT_VARIANTS, and `color` a color of the theme. */
-export function Text({ variant = 'body', color = 'text', align, style, ...props }) {
-  const { colors } = useTheme();
-  const { style: variantStyle, maxScale } = TEXT_VARIANTS[variant];
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}) {
+  const colorStyles = useColorStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
-      style={[variantStyle, { color: colors[color], textAlign: align }, style]}
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxScale}
+      style={[variantStyles[variant], colorStyles[color], alignStyles[align], style]}
       {...props}
     />
   );
+});
+
+function mapValues(object, mapValue) {
+  return Object.fromEntries(Object.entries(object).map(([key, value]) => [key, mapValue(value)]));
 }
+
+// Text is the most frequent element of every list, so all of its styles are built once.
+const variantStyles = StyleSheet.create(mapValues(TEXT_VARIANTS, ({ style }) => style));
+const useColorStyles = createThemedStyles((colors) => mapValues(colors, (color) => ({ color })));
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
